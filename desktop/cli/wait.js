@@ -1,0 +1,52 @@
+import { selectStatusLine } from '../../services/status/line.js';
+import { selectStatus } from '../../services/status/slice.js';
+import { EXIT, Failure, sentenceFor } from './Failure.js';
+import { printStatuses, untilEach } from './status.js';
+
+const GOALS = { online: (status) => status.state === 'online', stream: (status) => status.streamReady };
+const REDRAW_MS = 250;
+
+/** Redraws one line on a terminal, and prints nothing into a pipe. Gives the function that ends it. */
+function showProgress(describe) {
+    const { stderr } = process;
+    if (!stderr.isTTY) return () => {};
+    const draw = (text) =>
+        stderr.cursorTo(0) && stderr.write(text.slice(0, (stderr.columns || 80) - 1)) && stderr.clearLine(1);
+    const startedAt = performance.now();
+    const timer = setInterval(
+        () => draw(`${Math.round((performance.now() - startedAt) / 1000)} s  ${describe()}`),
+        REDRAW_MS,
+    );
+    return () => {
+        clearInterval(timer);
+        draw('');
+    };
+}
+
+export async function waitFor(core, machines, options) {
+    const isThere = GOALS[options.wait];
+    const statusOf = ({ id }) => selectStatus(core.store.getState(), id);
+    const stragglers = () => machines.filter((machine) => !isThere(statusOf(machine)));
+    const progressOf = (machine) =>
+        statusOf(machine).awaitingStream
+            ? 'waiting for streaming'
+            : selectStatusLine(core.store.getState(), machine.id, Date.now());
+
+    const endProgress = showProgress(() =>
+        stragglers()
+            .map((machine) => `${machine.name}: ${progressOf(machine)}`)
+            .join(', '),
+    );
+    await untilEach(
+        core,
+        machines,
+        (status) => isThere(status) || status.wakeFailure || status.state === 'offline',
+    ).finally(endProgress);
+
+    printStatuses(core.store.getState(), machines, options);
+    const reasons = stragglers().map(async (machine) => {
+        const code = statusOf(machine).wakeFailure;
+        return `${machine.name}: ${code ? await sentenceFor({ code }) : progressOf(machine)}`;
+    });
+    if (reasons.length > 0) throw new Failure((await Promise.all(reasons)).join('\n'), EXIT.notUp);
+}
