@@ -68,20 +68,24 @@ export function tcpOver(net, { connectOptions, explain = asIs }) {
     function connect({ host, port, timeoutMs }) {
         let socket;
         const opened = new Promise((resolve, reject) => {
-            socket = net.createConnection({ host, port, ...connectOptions(timeoutMs) }, () => resolve());
+            socket = net.createConnection({ host, port, ...connectOptions(timeoutMs) }, () => {
+                // On a phone this news can cross a `destroy`, and Android crashes on a socket that is gone.
+                if (!socket.destroyed) socket.setNoDelay(true);
+                resolve();
+            });
             socket.on('error', (error) => reject(explain(error)));
-        }).then(() => void socket.setNoDelay(true));
+        });
         return { ...streamOf(socket, explain), opened };
     }
 
     /** Listens on a free port of `address`. */
     function listen({ address }, onStream) {
         const server = net.createServer((socket) => onStream(streamOf(socket, explain)));
+        // Android crashes when a server is closed twice.
+        const close = () => void (server.listening && server.close());
         return new Promise((resolve, reject) => {
             server.on('error', (error) => reject(explain(error)));
-            server.listen({ host: address, port: 0 }, () =>
-                resolve({ port: server.address().port, close: () => void server.close() }),
-            );
+            server.listen({ host: address, port: 0 }, () => resolve({ port: server.address().port, close }));
         });
     }
 
