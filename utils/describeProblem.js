@@ -11,6 +11,7 @@ const WORDS = {
     ...sshWords,
     ...nearbyWords,
     ...importWords,
+    copyFailed: ["Couldn't copy", "This device didn't allow access to its clipboard."],
     cancelled: ['Cancelled', ''],
     coreStopped: [
         'Rouse has stopped',

@@ -32,5 +32,5 @@ export function findMacs(text) {
     }
     // Twelve bare digits may be a serial number, so they count only when nothing else looks like a MAC.
     const separated = found.filter(({ spelling }) => /[:.-]/.test(spelling));
-    return separated.length > 0 ? separated : found;
+    return separated.some(({ mac }) => isUsableMac(mac)) ? separated : found;
 }

@@ -3,33 +3,39 @@ import { readSecureOn } from '../wake/magicPacket.js';
 import { append, move, revise } from './records.js';
 import { readFields } from './schema.js';
 
+/** The checked `fields`, and the SecureOn digits to store: '' removes them, and undefined keeps them. */
+function readEdit(current, changes, secureOnPassword) {
+    const customCommands = { ...current?.customCommands, ...changes.customCommands };
+    const draft = { ...current, ...changes, customCommands };
+    const { fields, faults } = readFields(draft);
+    const needsSecureOn = draft.secureOn && (secureOnPassword !== '' || !current?.secureOn);
+    const { digits, fault } = needsSecureOn ? readSecureOn(secureOnPassword) : {};
+    if (faults || fault)
+        throw new Problem('invalidFields', {
+            faults: { ...faults, ...(fault && { secureOnPassword: fault }) },
+        });
+    return { fields, secureOnDigits: current?.secureOn && !draft.secureOn ? '' : digits };
+}
+
 export function createMachineCommands({ platform: { clock, random }, ledger, secrets }) {
     /**
      * Adds a machine, or with `id` writes `changes` over the current record.
-     * `sshPassword` and `secureOnPassword` stay as they are when left out, and '' removes them.
+     * The SSH password stays as it is when left out, and '' removes it.
      */
-    async function saveMachine({ id, changes, sshPassword, secureOnPassword }) {
-        const secureOn = secureOnPassword === undefined ? null : readSecureOn(secureOnPassword);
+    async function saveMachine({ id, changes = {}, sshPassword, secureOnPassword = '' }) {
         const machineId = id ?? random.uuid();
-
-        function plan(records) {
-            const current = id && ledger.get(id);
-            const flag = secureOn && { secureOn: Boolean(secureOn.digits) };
-            const { fields, faults } = readFields({ ...current, ...changes, ...flag });
-            if (faults || secureOn?.fault) {
-                const secureOnFault = secureOn?.fault && { secureOnPassword: secureOn.fault };
-                throw new Problem('invalidFields', { faults: { ...faults, ...secureOnFault } });
-            }
-            if (!current) return append(records, [{ id: machineId, ...fields }], clock.now());
+        let edit;
+        await ledger.commit((records) => {
+            const current = id ? ledger.get(id) : undefined;
+            edit = readEdit(current, changes, secureOnPassword);
+            if (!current) return append(records, [{ id: machineId, ...edit.fields }], clock.now());
             // Saving an untouched form must not outdate an edit that is still on its way from another device.
-            const isSame = JSON.stringify({ ...current, ...fields }) === JSON.stringify(current);
-            return isSame ? [] : [revise(current, fields, clock.now())];
-        }
-
-        await ledger.commit(plan);
+            const isSame = JSON.stringify({ ...current, ...edit.fields }) === JSON.stringify(current);
+            return isSame ? [] : [revise(current, edit.fields, clock.now())];
+        });
         const secretProblem = await secrets.update(machineId, {
             ssh: sshPassword,
-            secureOn: secureOn?.digits,
+            secureOn: edit.secureOnDigits,
         });
         return { id: machineId, secretProblem };
     }

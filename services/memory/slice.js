@@ -1,7 +1,7 @@
 import { createSelector, createSlice, lruMemoize, original } from '@reduxjs/toolkit';
 import { selectMachines } from '../machines/slice.js';
 
-const WAKES_KEPT = 12;
+export const WAKES_KEPT = 12;
 const NOTHING = Object.freeze({});
 const NO_WAKES = Object.freeze([]);
 

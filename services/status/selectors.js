@@ -17,12 +17,22 @@ export const selectIsAwayFrom = (state, machine) =>
 
 /**
  * How far the last wake has come. 'waiting' and 'awaitingStream' go on. 'online' and 'streaming' are its
- * good ends, and 'sent' is the only one for a machine that isn't probed. The rest are a status's `wakeFailure`.
+ * good ends, and 'sent' is the only one for a machine that isn't probed. The rest are a
+ * status's `wakeFailure`, and 'offline' for a machine that went off again.
  */
 export function wakeStageOf(machine, status) {
     if (whyNeverProbed(machine)) return 'sent';
     if (status.streamReady) return 'streaming';
     if (status.wakeFailure) return status.wakeFailure;
-    if (status.state !== 'online') return 'waiting';
+    if (status.state !== 'online') return status.state === 'offline' ? 'offline' : 'waiting';
     return machine.streamCheck ? 'awaitingStream' : 'online';
+}
+
+const FIRST_GUESS_MS = 45_000;
+const FRACTION_AT_USUAL = 0.9;
+
+/** Runs evenly to nine tenths at the usual time, and then creeps, since only an answer completes a wake. */
+export function wakeFraction(elapsedMs, usualMs) {
+    const share = Math.max(elapsedMs, 0) / Math.max(usualMs ?? FIRST_GUESS_MS, 1000);
+    return share <= 1 ? share * FRACTION_AT_USUAL : 1 - (1 - FRACTION_AT_USUAL) / share;
 }

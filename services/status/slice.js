@@ -47,3 +47,6 @@ export const { statusesPut, probesNoted, statusesRemoved } = statusSlice.actions
 export const selectStatus = (state, id) => state.status.byId[id] ?? UNKNOWN_STATUS;
 
 export const selectLastProbeAt = (state, id) => state.status.lastProbeAt[id] ?? null;
+
+export const selectOnlineCount = (state, machines) =>
+    machines.filter(({ id }) => selectStatus(state, id).state === 'online').length;

@@ -33,6 +33,7 @@ export function createWatcher(probing, { surroundings, report }) {
     let leavingUntil = 0;
     let run = null;
     let prober = null;
+    let isFirstLookUnderWay = false;
     let waitingForVerdict = [];
 
     function update(changes) {
@@ -51,6 +52,7 @@ export function createWatcher(probing, { surroundings, report }) {
     });
 
     function releaseWaiters() {
+        isFirstLookUnderWay = false;
         waitingForVerdict.forEach((resolve) => resolve());
         waitingForVerdict = [];
     }
@@ -172,6 +174,7 @@ export function createWatcher(probing, { surroundings, report }) {
         if (isSame) return;
 
         portOutcomes.clear();
+        isFirstLookUnderWay = true;
         wake?.noteGap();
         sighting?.lookAway();
         if (!next || addressOf(next) !== sightedAddress) becomeUnknown();
@@ -205,7 +208,7 @@ export function createWatcher(probing, { surroundings, report }) {
     const refresh = () =>
         new Promise((resolve) => {
             waitingForVerdict.push(resolve);
-            restart({ isRefresh: true });
+            if (!isFirstLookUnderWay) restart({ isRefresh: true });
         });
 
     return { aim, expectBoot, expectSilence, refresh, restart: () => restart() };

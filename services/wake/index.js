@@ -42,7 +42,7 @@ export function createWakeCommands(context) {
 
         let lastWake;
         function onSent(path) {
-            lastWake = { at: platform.clock.now(), ...path };
+            lastWake = { at: platform.clock.now(), mac: machine.mac, ...path };
             status.expectBoot(id);
             events.emit('wakeSent', id);
         }

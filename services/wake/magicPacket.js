@@ -10,7 +10,7 @@ export const magicPacketHex = (mac, secureOn = '') => 'FF'.repeat(6) + mac.repea
 export const magicPacket = (mac, secureOn) =>
     Uint8Array.from(magicPacketHex(mac, secureOn).match(/../g), (pair) => parseInt(pair, 16));
 
-/** A typed SecureOn password as `{digits}`, which are '' for none, or `{fault}`. */
+/** A typed SecureOn password as `{digits}` or `{fault}`. */
 export function readSecureOn(typed) {
     const text = plainForms(typed).trim();
     // ether-wake and routers write a 4-byte password like an IPv4 address.
@@ -20,7 +20,7 @@ export function readSecureOn(typed) {
         };
     }
     const digits = findMacs(text)[0]?.mac ?? hexDigitsOf(text);
-    return text === '' || (!/[^0-9a-f\s:.-]/i.test(text) && [8, 12].includes(digits.length))
+    return !/[^0-9a-f\s:.-]/i.test(text) && [8, 12].includes(digits.length)
         ? { digits }
         : { fault: 'A SecureOn password is 4 or 6 bytes in hex, such as 01:02:03:04:05:06.' };
 }

@@ -3,6 +3,10 @@ const NEW_CODE = 'Show a new code on the other device and try again.';
 
 export const nearbyWords = {
     nearbyNoNetwork: ['Not on a local network', 'Put both devices on the same Wi-Fi or Ethernet.'],
+    cameraDenied: [
+        "Rouse can't use the camera",
+        "Allow it in the system's settings, or paste the other device's link.",
+    ],
     nearbyBadLink: [
         "That isn't a Rouse sync link",
         'Copy the whole link from the other device. It starts with rouse://sync.',

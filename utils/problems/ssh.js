@@ -17,6 +17,7 @@ const PASSWORD_REASONS = {
 
 export const sshWords = {
     sshNotSetUp: ['No SSH login is set', "Enter the computer's host and SSH user first."],
+    sshUnavailable: ["A TV can't use SSH", 'Do this from your phone or desktop.'],
     sshBusy: ['Already working on this computer', 'Wait for that to end, then try again.'],
     actionUnsupported: ["This system can't do that", 'Choose another action.'],
     passwordNeeded: ({ reason, host }) => ['Password needed', PASSWORD_REASONS[reason](host)],

@@ -63,6 +63,22 @@ export const wakeWords = {
         COULD_NOT_SEND,
         `${helperName} didn't pass the wake on. ${inner} "Check wake setup" on ${helperName} lets you mend its login.`,
     ],
+    someNotSent: ({ count, total, name }, inner) => [
+        `Couldn't send to ${count} of ${total}`,
+        `${name}: ${inner}`,
+    ],
+    probeRefused: [
+        'It is up, but the probe port may be wrong',
+        'Its address refuses connections on the ports that Rouse tries. Set a manual probe port that it listens on.',
+    ],
+    hostUnresolved: ({ host }) => [
+        `${host} doesn't resolve`,
+        'Some names resolve only while the computer is on. If this one never does, use its IP address.',
+    ],
+    onlyWifi: [
+        'That is its Wi-Fi adapter',
+        'It has no wired adapter with a link, and few computers can wake over Wi-Fi.',
+    ],
     neverWoke: ["Didn't wake — check that Wake-on-LAN is enabled in firmware and on the adapter", ''],
     noStream: [
         "It is up, but streaming hasn't started",

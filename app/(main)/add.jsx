@@ -1,0 +1,1 @@
+export { default } from '../../features/machine-editor/AddMachine.jsx';
