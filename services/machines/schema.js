@@ -25,7 +25,7 @@ const line = (limit) =>
     );
 
 const port = v.pipe(
-    v.unknown(),
+    v.union([v.string(), v.number()], PORT_FAULT),
     v.transform((typed) => (/^\d+$/.test(tidyHost(`${typed}`)) ? Number(tidyHost(`${typed}`)) : 0)),
     v.check((number) => number >= 1 && number <= 65535, PORT_FAULT),
 );
@@ -120,7 +120,10 @@ export function readRecord(candidate) {
 
 /** Checks what a user typed or imported. Gives the tidy `fields`, or `faults` by field name. */
 export function readFields(draft) {
-    const result = v.safeParse(editable, { ...draft, os: draft.os ?? OS_OF_KIND[draft.kind] });
+    const result = v.safeParse(editable, {
+        ...draft,
+        os: draft.os ?? OS_OF_KIND[KINDS.find((kind) => kind === draft.kind)],
+    });
     if (result.success) return { fields: result.output };
     const messages = Object.entries(v.flatten(result.issues).nested);
     return { faults: Object.fromEntries(messages.map(([field, [first]]) => [field, first])) };

@@ -23,14 +23,16 @@ const flagOf = (text) =>
     present(text) ? /^(?:true|yes|y|on|1|x|wahr|ja|vrai|oui|verdadero|s[ií])$/i.test(text) : undefined;
 
 /** Sorts an "ip" value into what it is: the computer's address, or where its packets should go. */
-function readAddress(text = '', netmask = '') {
+function readAddress(text = '', { netmask = '', broadcastAddr: statedBroadcast } = {}) {
     const [, address, prefixText, port] = /^(\d[\d.]*)(?:\/(\d\d?)|:(\d+))$/.exec(text) ?? [text, text];
-    if (!present(address) || IPV6.test(address)) return {};
+    if (!address || IPV6.test(address)) return {};
     if (!isIpv4(address)) return { host: address };
 
     const prefix = prefixText ? Number(prefixText) : prefixOfMask(netmask);
     const broadcastAddr = prefix > 0 && prefix < 31 ? broadcastOf({ address, prefix }) : undefined;
-    const isBroadcast = broadcastAddr ? broadcastAddr === address : address.endsWith('.255');
+    const isBroadcast = broadcastAddr
+        ? broadcastAddr === address
+        : address.endsWith('.255') && !statedBroadcast;
     if (isBroadcast) return { broadcastAddr: address, wolPort: port };
     return { host: address, broadcastAddr, wolPort: ['7', '9'].includes(port) ? port : undefined };
 }
@@ -42,8 +44,10 @@ export function draftOf(values) {
         : { fault: 'It has no MAC address.' };
     // Some tools keep the display name under "hostname", so it is an address only where it can be one.
     const hostname =
-        values.hostname && (values.name || !hostFault(values.hostname)) ? values.hostname : undefined;
-    const address = readAddress(present(values.ip) ?? hostname, values.netmask);
+        values.hostname && (!hostFault(values.hostname) || (values.name && present(values.hostname)))
+            ? values.hostname
+            : undefined;
+    const address = readAddress(present(values.ip) ?? hostname, values);
     const host = address.host ?? readAddress(hostname).host ?? readAddress(values.sshHost).host;
     const name =
         fitted(values.name || values.label || values.hostname || values.key || host) ||

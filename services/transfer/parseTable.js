@@ -17,7 +17,10 @@ function layoutOf(lines) {
     const holdsMac = (cells) => !isComment(cells) && cells.some((cell) => findMacs(cell).length > 0);
     const firstData = lines.findIndex(holdsMac);
     const above = firstData < 0 ? lines : lines.slice(0, firstData);
-    const scores = above.map((cells) => cells.filter((cell) => fieldOf(cell)).length);
+    // A row with one cell is a title, whatever words it has.
+    const scores = above.map((cells) =>
+        cells.filter(Boolean).length > 1 ? cells.filter((cell) => fieldOf(cell)).length : 0,
+    );
     const best = Math.max(0, ...scores);
     const headerAt = best > 0 ? scores.lastIndexOf(best) : -1;
     const columns = lines[headerAt]?.map(fieldOf) ?? [];

@@ -3,7 +3,7 @@ import { readLine } from './textLine.js';
 
 const MOST_SPLITS = 4;
 
-const firstWordOf = (line) => /\p{L}+/u.exec(line.slice(0, 80))?.[0].toLowerCase();
+const labelOf = (line) => /\p{L}+(?: \p{L}+)?/u.exec(line.slice(0, 80))?.[0].toLowerCase();
 
 /** The lines that say something, in blocks. A block is a line with those indented under it, or a run of level lines. */
 function blocksOf(text) {
@@ -21,7 +21,7 @@ function blocksOf(text) {
         if (isHeading) blocks.push([]);
         const { mac, ip, name } = readLine(entry.line);
         if (mac || ip || name)
-            blocks.at(-1).push({ mac, ip, name, number: entry.number, word: firstWordOf(entry.line) });
+            blocks.at(-1).push({ mac, ip, name, number: entry.number, label: labelOf(entry.line) });
     });
     return blocks.filter((block) => block.length > 0);
 }
@@ -32,7 +32,7 @@ function recordsOf(lines, splitsLeft = MOST_SPLITS) {
     const hasSeveralMacs = lines.filter(({ mac }) => mac).length > 1;
     const parts = [];
     for (const line of lines) {
-        if (line.word === opener.word) parts.push([]);
+        if (line.label === opener.label) parts.push([]);
         parts.at(-1).push(line);
     }
     if (!hasSeveralMacs) return parts;

@@ -16,7 +16,11 @@ const CLIENT_ID = /\b(?:[0-9a-f]{2}:){6,}[0-9a-f]{2}\b/gi;
 
 // What tools print around a name: states, flags and interfaces.
 const NOISE =
-    /(?:^|\s)(?:(?:dev|on) \S+|\[.*?\]|\S*::\S*|(?:\w+:){3,}\w+|\d{9,}|(?:eth|en[ops]?|wl[a-z]*|br|vlan)\d\w*|br-lan|lladdr|ether|at|ifscope|permanent|reachable|stale|delay|probe|0x\w+|d[yi]n[aá]m\p{L}*|stati(?:c|sch|que)|estático|[*?-]|C|CM)(?=\s|$)/giu;
+    /(?:^|\s)(?:(?:dev|on) \S+|\[.*?\]|\S*::\S*|(?:\w+:){3,}\w+|\d{9,}|0|(?:eth|en[ops]?|wl[a-z]*|br|vlan)\d\w*|br-lan|lladdr|ether|at|ifscope|permanent|reachable|stale|delay|probe|0x\w+|d[yi]n[aá]m\p{L}*|stati(?:c|sch|que)|estático|[*?-]|C|CM)(?=\s|$)/giu;
+
+/** Twelve bare digits may be a byte count, or the end of a name such as br-3f2a9c1d4e5b. */
+const isOtherNumber = (spelling, label) =>
+    /^\w+$/.test(spelling) && (/\w-$/.test(label) || (/^[1-9]\d+$/.test(spelling) && !MAC_LABEL.test(label)));
 
 const unquote = (text) => text.replace(/^["'\s]+|["';,\s]+$/g, '');
 
@@ -39,7 +43,10 @@ export function readLine(text) {
             .replace(/[\s.]+/g, ' ')
             .slice(-60);
 
-    const found = findMacs(line).filter(({ spelling }) => !OTHER_MAC_LABEL.test(labelOf(spelling)));
+    const found = findMacs(line).filter(
+        ({ spelling }) =>
+            !OTHER_MAC_LABEL.test(labelOf(spelling)) && !isOtherNumber(spelling, labelOf(spelling)),
+    );
     const { mac, spelling } = found.find((each) => isUsableMac(each.mac) && !GROUP_MAC.test(each.mac)) ?? {};
     // The address on a line such as "224.0.0.251 01-00-5e-00-00-fb" is no computer's either.
     if (found.length > 0 && !mac) return {};
