@@ -103,6 +103,7 @@ export default {
         adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.background },
         allowBackup: false,
         blockedPermissions: [
+            'CHANGE_WIFI_MULTICAST_STATE',
             'READ_EXTERNAL_STORAGE',
             'RECORD_AUDIO',
             'SYSTEM_ALERT_WINDOW',
