@@ -12,7 +12,7 @@ export default function Badge({ text, icon: Icon, tone = 'secondary', variant = 
     };
     return (
         <View style={[styles.badge, shape, { backgroundColor: tint(colors[tone], 0.12) }]}>
-            {Icon && <Icon size={fontSize + 2} color={colors[tone]} />}
+            {Icon && <Icon size={fontSize + 2} color={colors[tone]} style={styles.icon} />}
             <AppText variant={variant} tone={tone}>
                 {text}
             </AppText>
@@ -22,4 +22,5 @@ export default function Badge({ text, icon: Icon, tone = 'secondary', variant = 
 
 const styles = StyleSheet.create({
     badge: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', maxWidth: '100%' },
+    icon: { flexShrink: 0 },
 });

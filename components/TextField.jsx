@@ -1,6 +1,6 @@
 import { useId, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, radii } from '../constants/theme.js';
+import { colors, fonts, radii, type } from '../constants/theme.js';
 import AppText from './AppText.jsx';
 import IconButton from './IconButton.jsx';
 import { EyeIcon, EyeOffIcon } from './icons.js';
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
         fontFamily: fonts.regular,
         fontSize: 16,
     },
-    code: { fontFamily: fonts.mono, fontSize: 15 },
+    code: { fontFamily: fonts.mono, fontSize: 15, fontVariant: type.mono.fontVariant },
     secret: { paddingRight: 48 },
     tall: { minHeight: 130, maxHeight: 260, fontSize: 13, textAlignVertical: 'top' },
     invalid: { borderColor: colors.failed },

@@ -2,7 +2,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, tint } from '../constants/theme.js';
-import { useIsWide } from '../hooks/useIsWide.js';
 import { ToastContext } from '../hooks/useToast.js';
 import { describeProblem } from '../utils/describeProblem.js';
 import Banner from './Banner.jsx';
@@ -10,9 +9,9 @@ import Banner from './Banner.jsx';
 const CONFIRMATION_MS = 2500;
 
 /** A confirmation goes by itself. A problem stays until it has been read. */
-export default function ToastProvider({ children }) {
+export default function ToastProvider({ isOverTabBar, children }) {
     const [toast, setToast] = useState(null);
-    const bottom = useSafeAreaInsets().bottom + (useIsWide() ? layout.gutter : layout.tabBarRoom - 14);
+    const bottom = useSafeAreaInsets().bottom + (isOverTabBar ? layout.tabBarRoom - 8 : layout.gutter);
     const toaster = useMemo(
         () => ({
             say: (title) => setToast({ title, tone: 'online' }),

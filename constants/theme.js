@@ -63,7 +63,8 @@ export const type = {
         letterSpacing: 1.4,
         textTransform: 'uppercase',
     },
-    mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20 },
+    // Without ligatures, so that a command shows character for character.
+    mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20, fontVariant: ['no-contextual'] },
     tvTitle: { fontFamily: fonts.bold, fontSize: 76, lineHeight: 88, letterSpacing: -2 },
     tvHeading: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 48, letterSpacing: -0.6 },
     tvBody: { fontFamily: fonts.regular, fontSize: 29, lineHeight: 40 },

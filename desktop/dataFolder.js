@@ -1,4 +1,4 @@
-import { mkdir, rm } from 'node:fs/promises';
+import { access, constants, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import envPaths from 'env-paths';
 import { readIfThere, replaceFile } from './platform/fileStorage.js';
@@ -29,6 +29,7 @@ export async function findHolder(folder) {
 /** Runs `work` with the folder's holder, or null, while no other process can become it. */
 export async function whileHolderIsFixed(folder, work) {
     await mkdir(folder, { recursive: true, mode: 0o700 });
+    await access(folder, constants.W_OK);
     const { lock } = await import('proper-lockfile');
     const release = await lock(holderFile(folder), {
         realpath: false,
@@ -42,12 +43,13 @@ export async function whileHolderIsFixed(folder, work) {
     }
 }
 
-/** Makes this process the folder's holder and gives null, or gives the holder that there is. */
+/** Gives the folder's `holder`, or else makes this process the holder and says whether it `wasLeftLocked`. */
 export const claimFolder = (folder, { port, secret }) =>
     whileHolderIsFixed(folder, async (holder) => {
-        if (!holder)
-            await replaceFile(holderFile(folder), JSON.stringify({ pid: process.pid, port, secret }));
-        return holder;
+        if (holder) return { holder };
+        const wasLeftLocked = (await readIfThere(holderFile(folder))) !== null;
+        await replaceFile(holderFile(folder), JSON.stringify({ pid: process.pid, port, secret }));
+        return { wasLeftLocked };
     });
 
 export const releaseFolder = (folder) => rm(holderFile(folder), { force: true });

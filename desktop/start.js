@@ -35,7 +35,7 @@ const server = await startAppServer({
     bridge: parts.then(({ bridge }) => bridge),
     bundleFolder: parts.then(({ bundleFolder }) => bundleFolder),
 });
-const holder = await claimFolder(folder, server).catch((error) =>
+const { holder, wasLeftLocked } = await claimFolder(folder, server).catch((error) =>
     fail(problemSentence({ code: 'dataFolderUnusable', folder, ...causeOf(error) })),
 );
 
@@ -43,6 +43,8 @@ if (holder) {
     server.close();
     await show(holder, 'Rouse is already running at');
 } else {
+    if (wasLeftLocked)
+        console.log("The last Rouse didn't quit cleanly, so this one has taken over its lock.");
     const core = createCore({ ...desktopPlatform, storage: createFileStorage(folder) });
     const bundleFolder = ensureBundle(() =>
         console.log('Building the screens. This takes about a minute, once for each version.'),

@@ -16,6 +16,9 @@ const RESULTS = {
     unknown: { text: "Couldn't tell", tone: 'waking', icon: CircleQuestionMarkIcon },
 };
 
+const failedFirst = (findings) =>
+    [...findings].sort((a, b) => Number(b.result === 'failed') - Number(a.result === 'failed'));
+
 /** A fix to Rouse's own record takes one tap. One on the computer goes to `onCommand`, and is left out without it. */
 export default function FindingList({ id, findings, onCommand }) {
     const commands = useCommands();
@@ -36,7 +39,7 @@ export default function FindingList({ id, findings, onCommand }) {
             title={`Last check · ${checkedAt}`}
             note="Firmware can't be checked from here. Wake-on-LAN must be on there too."
         >
-            {findings.map(({ check, title, result, text, label, changes, command }) => (
+            {failedFirst(findings).map(({ check, title, result, text, label, changes, command }) => (
                 <View key={check} role="group" aria-label={title} style={styles.finding}>
                     <View style={styles.top}>
                         <AppText variant="strong">{title}</AppText>

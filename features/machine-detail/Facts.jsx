@@ -28,7 +28,8 @@ export function StatusFacts({ machine }) {
     const { detectedPort } = useStatus(id);
     const lastChange = useSelector((state) => {
         const status = selectStatus(state, id);
-        return status.since === null ? NOT_YET : sinceText(status, Date.now(), TO_THE_SECOND);
+        const since = status.state === 'waking' ? status.wakeSentAt : status.since;
+        return since === null ? NOT_YET : sinceText({ ...status, since }, Date.now(), TO_THE_SECOND);
     });
     const lastProbe = useSelector((state) => {
         const at = selectLastProbeAt(state, id);

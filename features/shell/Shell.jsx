@@ -11,9 +11,9 @@ import TabBar from './TabBar.jsx';
 /** The open screen with the tab bar over it, or from 768 wide with the rail and the `list` beside it. */
 export default function Shell({ list, children }) {
     const isWide = useIsWide();
-    const isOnTab = ['/', '/settings'].includes(usePathname());
+    const hasTabBar = ['/', '/settings'].includes(usePathname()) && !isWide;
     return (
-        <ToastProvider>
+        <ToastProvider isOverTabBar={hasTabBar}>
             <SafeAreaView edges={['left', 'right']} style={styles.shell}>
                 <View style={styles.panes}>
                     {isWide && <IconRail />}
@@ -26,7 +26,7 @@ export default function Shell({ list, children }) {
                         {children}
                     </View>
                 </View>
-                {!isWide && isOnTab && <TabBar />}
+                {hasTabBar && <TabBar />}
                 <StatusAnnouncer />
             </SafeAreaView>
         </ToastProvider>

@@ -34,10 +34,10 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         borderRadius: radii.pill,
         borderWidth: 1,
-        borderColor: tint(colors.text, 0.1),
-        boxShadow: `0 8px 20px ${tint(colors.black, 0.5)}`,
+        borderColor: tint(colors.text, 0.16),
+        boxShadow: `0 6px 28px 6px ${tint(colors.black, 0.7)}`,
     },
-    glass: { backgroundColor: tint(colors.card, 0.86) },
+    glass: { backgroundColor: tint(colors.raised, 0.9) },
     item: { flex: 1, height: 54, borderRadius: radii.pill },
     raised: { top: -12 },
 });

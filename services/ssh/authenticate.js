@@ -49,7 +49,6 @@ const answerOnePrompt = (session, password) =>
             answered ??= prompts[0]?.prompt ?? null;
             event.infoResponse = new AuthenticationInfoResponseMessage();
             event.infoResponse.responses = prompts.map(() => password);
-            event.authenticationPromise = Promise.resolve({});
         });
     });
 

@@ -32,6 +32,8 @@ export function createProber(
         return isSsh(port) ? sshPace.waitMs(targetOf(port), { unfiltered }) : 0;
     }
 
+    const skipSshWait = () => statusPorts.filter(isSsh).forEach((port) => sshPace.allowJump(targetOf(port)));
+
     function record(port, order, result) {
         // Attempts overlap, and an older one's silence says nothing against a newer one's answer.
         if (!signal.aborted && order > (latest.get(port)?.order ?? 0)) {
@@ -90,9 +92,14 @@ export function createProber(
             lead ? 'unknown' : lane,
         );
 
-        const answered =
-            (lead && !isFirstLook && (await withDeadline(leadAnswers, { clock, ms: HEAD_START_MS }))) ||
-            (await start(statusPorts));
+        const hasHeadStart = lead && !isFirstLook;
+        let answered = hasHeadStart && (await withDeadline(leadAnswers, { clock, ms: HEAD_START_MS }));
+        if (hasHeadStart && !answered) {
+            if (did('open')(lead)) latest.get(lead).outcome = 'silent';
+            // A login just before, as in a shutdown, would otherwise hold the verdict up for ten seconds.
+            skipSshWait();
+        }
+        answered ||= await start(statusPorts);
         throwIfCancelled(signal);
         return answered;
     }
@@ -108,7 +115,7 @@ export function createProber(
         round,
         volleyForBoot: () => volley([...statusPorts, ...streamPorts]),
         volleyForStream: () => volley(streamPorts),
-        skipSshWait: () => statusPorts.filter(isSsh).forEach((port) => sshPace.allowJump(targetOf(port))),
+        skipSshWait,
         detectedPort: () => statusPorts.find(did('open')) ?? null,
         servingPort: () => plainPorts.find(did('open')) ?? statusPorts.find(did('open')),
         isStreaming: () => streamPorts.some(did('open')),

@@ -62,7 +62,12 @@ export function createWatcher(probing, { surroundings, report }) {
         if (hasBooted && wake.isWorthTiming())
             report.wakeTime({ at: wake.sentAt, onlineMs: wake.elapsedMs() });
         const wakeFailure = status.wakeFailure === 'noStream' ? 'noStream' : null;
-        update({ ...dated('online', clock.now(), hasBooted), wakeFailure, symptom: null });
+        update({
+            ...dated('online', clock.now(), hasBooted),
+            detectedPort: prober.detectedPort(),
+            wakeFailure,
+            symptom: null,
+        });
         report.answer(machine, address, prober.servingPort());
         releaseWaiters();
     }
@@ -81,12 +86,8 @@ export function createWatcher(probing, { surroundings, report }) {
 
     function onResult({ isAnswer, address }) {
         if (isAnswer) onAnswer(address);
-        if (status.state === 'online') {
-            update({ detectedPort: prober.detectedPort() ?? status.detectedPort });
-            noteStreaming();
-        } else if (status.state === 'waking') {
-            update({ symptom: prober.symptom() });
-        }
+        if (status.state === 'online') noteStreaming();
+        if (status.state === 'waking') update({ symptom: prober.symptom() });
     }
 
     function onSilence(firstFailedAt) {

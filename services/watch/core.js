@@ -83,7 +83,7 @@ export function createWatchCore(platform) {
         const row = watch().machines.find((machine) => machine.machineId === machineId);
         store.dispatch(rowNoted({ machineId, note: 'sending' }));
         clock.clearTimeout(timers.get(machineId));
-        const note = await route(row);
+        const note = row ? await route(row) : 'failed';
         store.dispatch(rowNoted({ machineId, note }));
         later(machineId, NOTE_LIFE_MS, rowNoted({ machineId, note: null }));
         if (note === 'sent') refreshList();
