@@ -41,6 +41,17 @@ test('port 22 is left alone while another port serves', async () => {
     assert.equal(await knocksIn30s({ open: [22, 445] }), 0);
 });
 
+test("a recent connection to port 22 doesn't delay seeing another port's host go dark", async () => {
+    const { add, lan, clock, commands, status } = await startDevice();
+    await commands.changeSettings({ probeIntervalSec: 5 });
+    lan.hosts[HOST] = { open: [22, 445] };
+    const id = await add();
+    await clock.advance(4900);
+    lan.hosts[HOST] = {};
+    await clock.advance(2 * 800 + 1000);
+    assert.equal(status(id).state, 'offline');
+});
+
 test('refreshing and switching apps all the time stays under the firewall limit, and stays online', async () => {
     const { add, lan, clock, commands, setForeground, status } = await startDevice();
     lan.hosts[HOST] = { open: [22] };

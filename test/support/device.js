@@ -9,28 +9,34 @@ import { PC } from './machines.js';
 
 export const SEEDED = { seed: 20270107 };
 
+export function shorthandsFor({ store, commands }, now = Date.now) {
+    const state = store.getState;
+    return {
+        state,
+        machines: () => selectMachines(state()),
+        names: () => selectMachines(state()).map(({ name }) => name),
+        status: (id) => selectStatus(state(), id),
+        line: (id) => selectStatusLine(state(), id, now()),
+        memory: (id) => selectMemory(state(), id),
+        async add(changes, secrets) {
+            const result = await commands.saveMachine({ changes: { ...PC, ...changes }, ...secrets });
+            assert.equal(result.problem ?? result.secretProblem, null);
+            return result.id;
+        },
+    };
+}
+
 /** A core with its platform's parts and a few shorthands. Any part left out is a fake. */
 export async function startDevice({ isOnScreen = true, ...parts } = {}) {
     const platform = createFakePlatform(parts);
     const core = createCore(platform);
     await core.loaded;
     await core.setForeground(isOnScreen);
-    const state = core.store.getState;
 
     return {
         ...platform,
         ...core,
-        state,
-        machines: () => selectMachines(state()),
-        names: () => selectMachines(state()).map(({ name }) => name),
-        status: (id) => selectStatus(state(), id),
-        line: (id) => selectStatusLine(state(), id, platform.clock.now()),
-        memory: (id) => selectMemory(state(), id),
-        async add(changes, secrets) {
-            const result = await core.commands.saveMachine({ changes: { ...PC, ...changes }, ...secrets });
-            assert.equal(result.problem, undefined);
-            return result.id;
-        },
+        ...shorthandsFor(core, platform.clock.now),
         async restart() {
             await core.stop();
             return startDevice({ ...platform, isOnScreen });
