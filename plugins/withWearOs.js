@@ -1,9 +1,27 @@
 import plugins from 'expo/config-plugins.js';
+import { insertAfter } from './insertAfter.js';
 import { putElement } from './putElement.js';
 
 const { BuildProperties, Styles } = plugins.AndroidConfig;
 
 const WEAR_OS_3 = '30';
+
+const CROWN_IMPORTS = `import android.view.MotionEvent
+import android.view.View
+import android.view.ViewGroup
+import android.widget.ScrollView
+`;
+
+const FORWARD_CROWN = `  override fun onGenericMotionEvent(event: MotionEvent): Boolean =
+    scrollWithin(window.decorView, event) || super.onGenericMotionEvent(event)
+
+  private fun scrollWithin(view: View, event: MotionEvent): Boolean = when (view) {
+    is ScrollView -> view.onGenericMotionEvent(event)
+    is ViewGroup -> (0 until view.childCount).any { scrollWithin(view.getChildAt(it), event) }
+    else -> false
+  }
+
+`;
 
 const withWatchManifest = (config) =>
     plugins.withAndroidManifest(config, (mod) => {
@@ -28,6 +46,16 @@ const withSwipeToDismiss = (config) =>
         return mod;
     });
 
+// The crown's turns go to the focused view, or else to the activity, and nothing gives the list the focus.
+const withCrownScrolling = (config) =>
+    plugins.withMainActivity(config, (mod) => {
+        mod.modResults.contents = [
+            ['import android.os.Bundle\n', CROWN_IMPORTS],
+            ['class MainActivity : ReactActivity() {\n', FORWARD_CROWN],
+        ].reduce((code, edit) => insertAfter(code, ...edit), mod.modResults.contents);
+        return mod;
+    });
+
 const withWatchMinimum = (config) =>
     plugins.withGradleProperties(config, (mod) => {
         mod.modResults = BuildProperties.updateAndroidBuildProperty(
@@ -40,5 +68,10 @@ const withWatchMinimum = (config) =>
 
 /** Makes the Android project a Wear OS app. */
 export default function withWearOs(config) {
-    return plugins.withPlugins(config, [withWatchManifest, withSwipeToDismiss, withWatchMinimum]);
+    return plugins.withPlugins(config, [
+        withWatchManifest,
+        withSwipeToDismiss,
+        withCrownScrolling,
+        withWatchMinimum,
+    ]);
 }

@@ -122,6 +122,12 @@ describe('the Wear OS project', () => {
         assert.match(wear.read('android/gradle.properties'), /^android\.minSdkVersion=30$/m);
     });
 
+    test("hands the crown's turns to the list", async () => {
+        const [activity] = sourcesIn(`${wear.folder}/android`, /MainActivity\.kt$/);
+        assert.match(readSource(activity), /import android\.widget\.ScrollView.*fun onGenericMotionEvent/s);
+        assert.deepEqual(await unparsedLines(activity), []);
+    });
+
     test("links the relay without the phone's service", () => {
         assert.deepEqual(permissionsOf(wear), new Set([...NETWORK, 'VIBRATE', 'WAKE_LOCK']));
         assert.ok(wear.linked.includes('wear-relay'));
