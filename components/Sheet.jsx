@@ -83,7 +83,7 @@ export default function Sheet({ title, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-    backdrop: { flex: 1, backgroundColor: tint(colors.black, 0.62) },
+    backdrop: { flex: 1, isolation: 'isolate', backgroundColor: tint(colors.black, 0.62) },
     behind: { zIndex: -1 },
     place: { flex: 1, justifyContent: 'flex-end' },
     centered: { justifyContent: 'center', alignItems: 'center' },

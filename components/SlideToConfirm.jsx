@@ -18,7 +18,7 @@ const THUMB = 50;
 const INSET = 5;
 const NUDGE = 28;
 
-/** A finger must slide it, so that a stray touch does nothing. A click, a key or a screen reader confirms at once. */
+/** A finger must slide it, so that a stray touch does nothing. A browser's click, a key or a screen reader confirms at once. */
 export default function SlideToConfirm({ title, onConfirm }) {
     const [travel, setTravel] = useState(0);
     const position = useSharedValue(0);
@@ -55,6 +55,7 @@ export default function SlideToConfirm({ title, onConfirm }) {
                     aria-label={title}
                     accessibilityActions={[{ name: 'activate' }]}
                     onAccessibilityAction={onConfirm}
+                    onAccessibilityTap={onConfirm}
                     onPress={press}
                     style={styles.track}
                 >

@@ -1,6 +1,7 @@
 import { useId, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, radii, type } from '../constants/theme.js';
+import { colors, fonts, radii } from '../constants/theme.js';
+import Announce from './Announce.jsx';
 import AppText from './AppText.jsx';
 import IconButton from './IconButton.jsx';
 import { EyeIcon, EyeOffIcon } from './icons.js';
@@ -20,6 +21,7 @@ export default function TextField({ label, hint, error, isCode, isSecret, hidesL
                 <TextInput
                     aria-label={label}
                     aria-invalid={Boolean(error)}
+                    accessibilityHint={note || undefined}
                     aria-describedby={note ? noteId : undefined}
                     autoCapitalize="none"
                     autoComplete={isSecret ? 'one-time-code' : 'off'}
@@ -48,6 +50,7 @@ export default function TextField({ label, hint, error, isCode, isSecret, hidesL
                     </View>
                 )}
             </View>
+            <Announce text={error} />
             {Boolean(note) && (
                 <AppText
                     id={noteId}
@@ -76,7 +79,7 @@ const styles = StyleSheet.create({
         fontFamily: fonts.regular,
         fontSize: 16,
     },
-    code: { fontFamily: fonts.mono, fontSize: 15, fontVariant: type.mono.fontVariant },
+    code: { fontFamily: fonts.mono, fontSize: 15 },
     secret: { paddingRight: 48 },
     tall: { minHeight: 130, maxHeight: 260, fontSize: 13, textAlignVertical: 'top' },
     invalid: { borderColor: colors.failed },

@@ -47,7 +47,8 @@ export const fonts = {
     regular: 'SpaceGrotesk_400Regular',
     medium: 'SpaceGrotesk_500Medium',
     bold: 'SpaceGrotesk_700Bold',
-    mono: 'JetBrainsMono_400Regular',
+    // A face without ligatures, so that a command shows character for character.
+    mono: 'IBMPlexMono_400Regular',
 };
 
 export const type = {
@@ -63,8 +64,7 @@ export const type = {
         letterSpacing: 1.4,
         textTransform: 'uppercase',
     },
-    // Without ligatures, so that a command shows character for character.
-    mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20, fontVariant: ['no-contextual'] },
+    mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20 },
     tvTitle: { fontFamily: fonts.bold, fontSize: 76, lineHeight: 88, letterSpacing: -2 },
     tvHeading: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 48, letterSpacing: -0.6 },
     tvBody: { fontFamily: fonts.regular, fontSize: 29, lineHeight: 40 },

@@ -1,10 +1,9 @@
 import { useSelector } from 'react-redux';
 import { selectSshStep } from '../../services/ssh/slice.js';
-import Announce from '../Announce.jsx';
-import AppText from '../AppText.jsx';
 import Button from '../Button.jsx';
 import ButtonRow from '../ButtonRow.jsx';
 import CodeBlock from '../CodeBlock.jsx';
+import LiveText from '../LiveText.jsx';
 import ProblemBanner from '../ProblemBanner.jsx';
 import ProgressBar from '../ProgressBar.jsx';
 import PasswordPrompt from './PasswordPrompt.jsx';
@@ -20,10 +19,7 @@ function Running({ id, onCancel }) {
     const [words, fraction] = STEPS[useSelector((state) => selectSshStep(state, id)) ?? 'connecting'];
     return (
         <>
-            <Announce text={words} />
-            <AppText role="status" tone="secondary">
-                {words}
-            </AppText>
+            <LiveText text={words} tone="secondary" />
             <ProgressBar label="Progress" fraction={fraction} />
             <Button title="Cancel" onPress={onCancel} />
         </>

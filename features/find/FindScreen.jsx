@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import AppText from '../../components/AppText.jsx';
+import LiveText from '../../components/LiveText.jsx';
 import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
 import ProblemBanner from '../../components/ProblemBanner.jsx';
@@ -36,7 +36,7 @@ export default function FindScreen() {
         <Screen title="Find computers">
             <ProblemBanner problem={block && { code: block }} tone="waking" />
             <Section isPadded note="Only computers that are on can be found.">
-                <AppText role="status">{SUMMARIES[phase](found.length)}</AppText>
+                <LiveText text={SUMMARIES[phase](found.length)} />
                 <ProgressBar label="Search progress" fraction={progress} />
                 {phase === 'searching' ? (
                     <Button title="Cancel" onPress={() => commands.cancelFind()} />

@@ -39,7 +39,7 @@ const WORDS = {
         advice:
             action === 'sleep'
                 ? "A probe could wake it again, so Rouse doesn't check on it."
-                : "Rouse isn't probing this computer, so it can't see it go offline.",
+                : "Rouse's probes don't see this computer, so it can't tell when it goes offline.",
     }),
 };
 

@@ -4,7 +4,7 @@ import { FlatList, Platform, RefreshControl, StyleSheet, View, useWindowDimensio
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import AddShortcuts from '../../components/AddShortcuts.jsx';
-import AppText from '../../components/AppText.jsx';
+import LiveText from '../../components/LiveText.jsx';
 import Button from '../../components/Button.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import TextField from '../../components/TextField.jsx';
@@ -121,9 +121,11 @@ export default function MachineList() {
                         machines.length === 0 ? (
                             <NoComputers />
                         ) : (
-                            <AppText role="status" tone="secondary" centered>
-                                No name, group, host or MAC matches that.
-                            </AppText>
+                            <LiveText
+                                text="No name, group, host or MAC matches that."
+                                tone="secondary"
+                                centered
+                            />
                         )
                     }
                     refreshControl={

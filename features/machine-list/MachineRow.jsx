@@ -29,6 +29,7 @@ function MachineRow({ machine, isSelected }) {
             <View style={styles.top}>
                 <Touchable
                     label={[name, kind, line, streamReady && 'Streaming ready'].filter(Boolean).join(', ')}
+                    accessibilityState={{ selected: isSelected }}
                     aria-current={isSelected || undefined}
                     isLarge
                     onPress={() => go.open(machinePath(id))}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import AppText from '../../components/AppText.jsx';
+import LiveText from '../../components/LiveText.jsx';
 import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
 import ButtonRow from '../../components/ButtonRow.jsx';
@@ -29,11 +30,7 @@ export default function JoinSheet({ link, onClose }) {
                     stay where they are. Go on only if it is your own device.
                 </AppText>
             )}
-            {isSyncing && (
-                <AppText role="status" tone="secondary">
-                    Exchanging lists…
-                </AppText>
-            )}
+            {isSyncing && <LiveText text="Exchanging lists…" tone="secondary" />}
             {isSyncing && <ProgressBar label="Progress" fraction={0.5} />}
             {hasEnded && <Banner {...outcomeWords(outcome)} />}
             <ButtonRow>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Announce from '../../components/Announce.jsx';
 import AppText from '../../components/AppText.jsx';
 import QrCode from './QrCode.jsx';
 import { outcomeWords } from './outcomeWords.js';
@@ -21,6 +22,7 @@ export default function TvSyncCode({ renderActions }) {
             {!outcome && <View style={styles.code}>{link && <QrCode text={link} size={CODE_SIZE} />}</View>}
             <View style={[styles.words, outcome && styles.alone]}>
                 <View role="status" style={styles.message}>
+                    <Announce text={`${title}. ${advice}`} />
                     <AppText variant="tvTitle" level={1} tone={tone} centered={Boolean(outcome)}>
                         {title}
                     </AppText>
@@ -29,7 +31,7 @@ export default function TvSyncCode({ renderActions }) {
                     </AppText>
                 </View>
                 {!outcome && (
-                    <AppText variant="mono" tone="accentText" selectable style={styles.link}>
+                    <AppText variant="mono" tone="accentText" style={styles.link}>
                         {link}
                     </AppText>
                 )}

@@ -1,10 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import { MinusIcon, PlusIcon } from '../../components/icons.js';
 
 export default function Stepper({ title, unit, value, range: { min, max, step }, onChange }) {
-    const stepBy = (direction) => onChange(Math.min(Math.max(value + direction * step, min), max));
+    function stepBy(direction) {
+        const next = Math.min(Math.max(value + direction * step, min), max);
+        onChange(next);
+        AccessibilityInfo.announceForAccessibility(`${next} ${unit}`);
+    }
     return (
         <View role="group" aria-label={title} style={styles.row}>
             <View>
@@ -19,7 +23,7 @@ export default function Stepper({ title, unit, value, range: { min, max, step },
                     label={`Decrease ${title.toLowerCase()}`}
                     onPress={() => stepBy(-1)}
                 />
-                <AppText variant="strong" role="status" aria-live="polite" centered style={styles.value}>
+                <AppText variant="strong" role="status" centered style={styles.value}>
                     {value} {unit}
                 </AppText>
                 <IconButton

@@ -15,6 +15,7 @@ export default function NavItem({ place, style, currentStyle }) {
     return (
         <Touchable
             label={place}
+            accessibilityState={{ selected: isCurrent }}
             aria-current={isCurrent ? 'page' : undefined}
             onPress={() => (isSettings ? go.open('/settings') : go.toList())}
             style={[styles.item, style, isCurrent && currentStyle]}

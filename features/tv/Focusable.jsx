@@ -20,6 +20,9 @@ export default function Focusable({ label, isFirst, onFocus, style, ...props }) 
             aria-label={label}
             dataSet={{ remote: true }}
             hasTVPreferredFocus={isFirst}
+            // Android TV drops the click that a screen reader makes.
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={props.onPress}
             onFocus={() => {
                 setIsFocused(true);
                 onFocus?.();
