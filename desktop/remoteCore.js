@@ -15,7 +15,6 @@ export function createRemoteCore(socket) {
     let callCount = 0;
     let mirrored = null;
     let state = { storage: { phase: 'loading' } };
-    let watchdog;
     let markLoaded;
     const loaded = new Promise((resolve) => (markLoaded = resolve));
 
@@ -29,6 +28,8 @@ export function createRemoteCore(socket) {
     const lossProblem = () => ({ code: mirrored ? 'coreStopped' : 'coreRefused' });
     // Shown as a list that can't be opened, which hides every status that is no longer live.
     const showLoss = () => show({ ...mirrored, storage: { phase: 'lost', loadProblem: lossProblem() } });
+
+    let watchdog = setTimeout(showLoss, SILENCE_LIMIT_MS);
 
     socket.addEventListener('message', ({ data }) => {
         const message = JSON.parse(data);

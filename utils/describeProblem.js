@@ -21,6 +21,10 @@ const WORDS = {
         "This window can't reach Rouse",
         'Open the whole address that Rouse printed when it started, or start it again.',
     ],
+    appNotAnswering: [
+        "The running Rouse doesn't answer",
+        'It has quit or is suspended. Resume it, or run this again.',
+    ],
     unexpected: ({ cause }) => ['Something went wrong', cause ?? ''],
 };
 

@@ -1,4 +1,3 @@
-import { findAddresses } from './ipv4.js';
 import { MAC_DIGITS, findMacs, formatMac, hexDigitsOf, isUsableMac, plainForms } from './mac.js';
 
 /** The MAC, or the start of one, in text that arrived whole. Gives `{digits}` or `{fault}`. */
@@ -10,7 +9,7 @@ export function readPastedMac(pasted) {
 
     if (candidates.length === 1) return { digits: candidates[0] };
     if (candidates.length > 1) return { fault: 'That text holds more than one MAC address. Use just one.' };
-    if (findAddresses(text).length > 0 || /[0-9a-f]{4}::/i.test(text)) {
+    if (/\b\d{1,3}(?:\.\d{1,3}){3}\b|[0-9a-f]{4}::/i.test(text)) {
         return { fault: 'That is an IP address. A MAC address looks like A1:B2:C3:D4:E5:F6.' };
     }
     if (/[^0-9a-f\s:.-]/i.test(text)) return { fault: 'There is no MAC address in that text.' };

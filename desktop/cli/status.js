@@ -3,7 +3,7 @@ import { selectStatusLine } from '../../services/status/line.js';
 import { selectWhyUnprobed } from '../../services/status/selectors.js';
 import { selectLastProbeAt, selectStatus } from '../../services/status/slice.js';
 import { waitForState } from '../../utils/observe.js';
-import { EXIT, Failure, sentenceFor } from './Failure.js';
+import { EXIT, Failure } from './Failure.js';
 import { machinesNamed } from './subject.js';
 
 /** Waits until `isSettled(status, state, id)` holds for each machine that still exists and is probed. */
@@ -12,12 +12,7 @@ export async function untilEach(core, machines, isSettled) {
         const machine = selectMachine(state, id);
         return !machine || selectWhyUnprobed(state, machine) || isSettled(selectStatus(state, id), state, id);
     };
-    await waitForState(
-        core.store,
-        (state) => state.storage.loadProblem || machines.every((machine) => isDone(state, machine)),
-    ).reached;
-    const { loadProblem } = core.store.getState().storage;
-    if (loadProblem) throw new Failure(await sentenceFor(loadProblem));
+    await waitForState(core.store, (state) => machines.every((machine) => isDone(state, machine))).reached;
 }
 
 export function printStatuses(state, machines, { json }) {
@@ -49,6 +44,10 @@ export async function run(core, subject, options) {
     const machines = subject ? machinesNamed(core, subject) : selectMachines(core.store.getState());
     const startedAt = Date.now();
     await core.setForeground(true);
+    // Beside an open window, the status may be a whole probe interval old.
+    await Promise.all(
+        subject ? machines.map(({ id }) => core.commands.refresh({ id })) : [core.commands.probeAll()],
+    );
     await untilEach(
         core,
         machines,

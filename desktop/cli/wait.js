@@ -32,6 +32,13 @@ export async function waitFor(core, machines, options) {
             ? 'waiting for streaming'
             : selectStatusLine(core.store.getState(), machine.id, Date.now());
 
+    // Beside an open window, "online" may be a whole probe interval old.
+    await Promise.all(
+        machines
+            .filter((machine) => isThere(statusOf(machine)))
+            .map(({ id }) => core.commands.refresh({ id })),
+    );
+
     const endProgress = showProgress(() =>
         stragglers()
             .map((machine) => `${machine.name}: ${progressOf(machine)}`)

@@ -1,3 +1,4 @@
+import { waitForState } from '../../utils/observe.js';
 import { dataFolder, findHolder, whileHolderIsFixed } from '../dataFolder.js';
 import { createFileStorage } from '../platform/fileStorage.js';
 import { Failure, sentenceFor } from './Failure.js';
@@ -52,9 +53,13 @@ export async function withCore(work) {
     try {
         await core.loaded;
         const { loadProblem, recovery } = core.store.getState().storage;
-        if (loadProblem) throw new Failure(await sentenceFor(loadProblem));
         if (recovery) console.error(await sentenceFor(recovery));
-        await work(core);
+        const loss = waitForState(core.store, (state) => state.storage.loadProblem).reached;
+        const problem = loadProblem ?? (await Promise.race([loss, work(core).then(() => null)]));
+        if (problem)
+            throw new Failure(
+                await sentenceFor(problem.code.startsWith('core') ? { code: 'appNotAnswering' } : problem),
+            );
     } finally {
         await core.stop();
     }

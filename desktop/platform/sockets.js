@@ -5,22 +5,36 @@ import { tcpOver, udpOver } from '../../utils/sockets.js';
 
 const SOCKET_LIMIT = 2048;
 
-const waitingByName = new Map();
+const lookups = new Map();
+const lastAddresses = new Map();
 
-// A lookup can't be cancelled and holds one of Node's few threads, so a dead name gets one at a time.
-function lookup(name, options, callback) {
-    if (waitingByName.has(name)) return void waitingByName.get(name).push(callback);
-    waitingByName.set(name, [callback]);
-    dns.lookup(name, options, (...result) => {
-        const callbacks = waitingByName.get(name);
-        waitingByName.delete(name);
-        callbacks.forEach((each) => each(...result));
-    });
+async function lookUp(name) {
+    try {
+        const { address } = await dns.promises.lookup(name, { family: 4 });
+        lastAddresses.set(name, address);
+        return address;
+    } catch (error) {
+        lastAddresses.delete(name);
+        throw error;
+    } finally {
+        lookups.delete(name);
+    }
+}
+
+/**
+ * Node runs two lookups at a time, and a dead name holds one for seconds. So each name has one lookup at most,
+ * and goes by its last address meanwhile.
+ */
+async function resolve(name) {
+    if (!lookups.has(name)) lookups.set(name, lookUp(name));
+    lookups.get(name).catch(() => {});
+    return lastAddresses.get(name) ?? lookups.get(name);
 }
 
 export const udp = udpOver(dgram);
 
 export const tcp = {
-    ...tcpOver(net, { connectOptions: () => ({ family: 4, lookup }) }),
+    ...tcpOver(net, { connectOptions: () => ({ family: 4 }) }),
+    resolve,
     socketLimit: SOCKET_LIMIT,
 };

@@ -73,6 +73,7 @@ export async function startPracticeNetwork(roster) {
             udp: { open },
             tcp: {
                 ...tcp,
+                resolve: outside.tcp.resolve,
                 connect: (target) =>
                     isPractice(target.host) ? connect(target) : outside.tcp.connect(target),
                 listen: (place, onStream) =>

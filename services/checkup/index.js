@@ -1,5 +1,6 @@
 import { Problem } from '../../utils/Problem.js';
 import { readFields } from '../machines/schema.js';
+import { selectMachine } from '../machines/slice.js';
 import { remembered, selectMemory } from '../memory/slice.js';
 import { UNSAVED_ID } from '../ssh/slice.js';
 
@@ -28,7 +29,15 @@ export function createCheckupCommands({ platform: { clock }, store, ledger, ssh 
         const { fields, faults } = readFields({ ...draft, ...ANY_NAME_AND_MAC });
         if (faults) throw new Problem('invalidFields', { faults });
         const { findAdapter } = await loadInspection();
-        return ssh.runJob({ ...fields, id }, answers, (login) => findAdapter(login, fields.os));
+        // With no pin, a host that is only typed so far gets neither the saved password nor the machine's first pin.
+        const state = store.getState();
+        const isKnown = selectMemory(state, id).hostKey || selectMachine(state, id)?.host === fields.host;
+        return ssh.runJob(
+            { ...fields, id: isKnown ? id : UNSAVED_ID },
+            answers,
+            (login) => findAdapter(login, fields.os),
+            id,
+        );
     }
 
     return { checkWakeSetup, fetchMac };

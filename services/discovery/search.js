@@ -26,9 +26,10 @@ async function searchNetwork(
     { signal, onClues, onKnock },
 ) {
     const { udp, clock, networks } = platform;
-    // The sweep still works where the system refuses multicast.
-    const socket = await udp.open({ address: network.address }).catch(() => null);
-    const ask = (bytes, port, address) => socket?.send(bytes, port, address).catch(ignore);
+    // Each protocol has its own socket, since iOS closes one whose multicast it has refused.
+    const open = () => udp.open({ address: network.address }).catch(() => null);
+    const sockets = { [MDNS_PORT]: await open(), [NETBIOS_PORT]: await open() };
+    const ask = (bytes, port, address) => sockets[port]?.send(bytes, port, address).catch(ignore);
     const asked = new Set();
     let lastAskedAt = clock.uptime();
 
@@ -49,13 +50,15 @@ async function searchNetwork(
         onKnock();
     }
 
-    socket?.onMessage((bytes, { address, port }) => {
-        try {
-            note(address, READERS[port]?.(bytes, address));
-        } catch {
-            // Anything on the network may answer, with anything.
-        }
-    });
+    for (const [port, read] of Object.entries(READERS)) {
+        sockets[port]?.onMessage((bytes, { address }) => {
+            try {
+                note(address, read(bytes, address));
+            } catch {
+                // Anything on the network may answer, with anything.
+            }
+        });
+    }
     try {
         serviceQueries().forEach((query) => ask(query, MDNS_PORT, MDNS_GROUP));
         await Promise.all(
@@ -67,7 +70,7 @@ async function searchNetwork(
         readText(neighbours).forEach(({ values }) => note(values.ip, { neighbourMac: values.mac }));
         await sleep(clock, Math.max(lastAskedAt + ANSWER_WAIT_MS - clock.uptime(), 0));
     } finally {
-        socket?.close();
+        Object.values(sockets).forEach((socket) => socket?.close());
     }
 }
 

@@ -12,18 +12,27 @@ export const revise = (record, changes, now) => ({
     updatedAt: Math.max(now, record.updatedAt + 1),
 });
 
-/** Records for machines that join the end of the list. Each addition is its `id` and checked fields. */
+// Differs from machine to machine, so that two devices never give two of them the same place.
+const fractionOf = (id) => 0.25 + parseInt(id.slice(0, 4), 16) / 0x20000;
+
+/**
+ * Records for machines that join the end of the list. Each addition is its `id` and checked fields.
+ * One from a backup has `backedUpAt`, and stays older than that version, so that it undoes nothing elsewhere.
+ */
 export function append(records, additions, now) {
     const list = listOf(records);
     if (additions.length > 0 && list.length + additions.length > MAX_MACHINES) throw new Problem('listFull');
-    const lastIndex = list.at(-1)?.sortIndex ?? 0;
-    return additions.map((addition, position) =>
-        revise(
-            { createdAt: now, updatedAt: records[addition.id]?.updatedAt ?? 0 },
-            { ...addition, sortIndex: lastIndex + (position + 1) * SORT_GAP, deleted: false },
-            now,
-        ),
-    );
+    const lastIndex = Math.floor(list.at(-1)?.sortIndex ?? 0);
+    return additions.map(({ backedUpAt, ...addition }, position) => {
+        const sortIndex = lastIndex + (position + 1) * SORT_GAP + fractionOf(addition.id);
+        const record = { ...addition, sortIndex, createdAt: now, deleted: false };
+        const tombstone = records[addition.id];
+        if (tombstone) return revise({ updatedAt: tombstone.updatedAt }, record, now);
+        return {
+            ...record,
+            updatedAt: backedUpAt === undefined ? now : Math.max(Math.min(backedUpAt - 1, now), 0),
+        };
+    });
 }
 
 /** The records that change when `machine` moves to just before `beforeId`, or to the end for null. */
@@ -31,13 +40,12 @@ export function move(records, machine, beforeId, now) {
     const others = listOf(records).filter(({ id }) => id !== machine.id);
     const found = others.findIndex(({ id }) => id === beforeId);
     const position = found < 0 ? others.length : found;
-    const above = others[position - 1]?.sortIndex ?? (others[0]?.sortIndex ?? 0) - 2 * SORT_GAP;
-    const below = others[position]?.sortIndex ?? above + 2 * SORT_GAP;
-    if (below - above > 1) return [revise(machine, { sortIndex: Math.floor((above + below) / 2) }, now)];
+    const above = others[position - 1]?.sortIndex ?? (others[0]?.sortIndex ?? 0) - SORT_GAP;
+    const below = others[position]?.sortIndex ?? above + SORT_GAP;
+    const sortIndex = above + (below - above) * fractionOf(machine.id);
+    if (above < sortIndex && sortIndex < below) return [revise(machine, { sortIndex }, now)];
 
+    // Dozens of moves into one gap have used up a number's precision.
     others.splice(position, 0, machine);
-    return others.flatMap((record, index) => {
-        const sortIndex = (index + 1) * SORT_GAP;
-        return record.sortIndex === sortIndex ? [] : revise(record, { sortIndex }, now);
-    });
+    return others.map((record, index) => revise(record, { sortIndex: (index + 1) * SORT_GAP }, now));
 }

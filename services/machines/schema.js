@@ -104,7 +104,7 @@ export const machineRecord = v.union([
         v.looseObject({
             ...identity,
             ...fieldsWithDefaults,
-            sortIndex: v.pipe(v.number(), v.safeInteger()),
+            sortIndex: v.pipe(v.number(), v.finite()),
             createdAt: timestamp,
             deleted: v.literal(false),
         }),

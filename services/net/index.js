@@ -1,6 +1,6 @@
 import { EVERY_LOCAL_NETWORK } from '../../constants/machine.js';
 import { Problem } from '../../utils/Problem.js';
-import { broadcastOf } from '../../utils/ipv4.js';
+import { broadcastOf, isIpv4 } from '../../utils/ipv4.js';
 import { failWith, withDeadline } from '../../utils/waiting.js';
 
 const PROBE_OUTCOMES = { ECONNREFUSED: 'refused', ENOTFOUND: 'unresolved', EAI_AGAIN: 'unresolved' };
@@ -53,6 +53,8 @@ export function createNet(platform, localNetworks) {
         return stream;
     }
 
+    const failedProbe = (error) => ({ outcome: PROBE_OUTCOMES[error.code] ?? 'silent' });
+
     /** The `outcome` is 'open', with the `address` that answered, or 'refused', 'unresolved' or 'silent'. */
     async function tcpProbe(host, port, timeoutMs) {
         try {
@@ -61,9 +63,15 @@ export function createNet(platform, localNetworks) {
             stream.destroy();
             return { outcome: 'open', address };
         } catch (error) {
-            return { outcome: PROBE_OUTCOMES[error.code] ?? 'silent' };
+            return failedProbe(error);
         }
     }
+
+    /** The `address` to probe, or a failed probe's `outcome`. Done first, a slow lookup can't pass for a silent host. */
+    const locate = async (host) =>
+        isIpv4(host) || !tcp.resolve
+            ? { address: host }
+            : tcp.resolve(host).then((address) => ({ address }), failedProbe);
 
     async function loadSsh() {
         // The SSH library picks its ciphers as it loads, so a device installs WebCrypto first.
@@ -73,5 +81,5 @@ export function createNet(platform, localNetworks) {
 
     const sshExec = async (options) => (await loadSsh()).execOverSsh({ connect, clock }, options);
 
-    return { sendUdp, tcpProbe, sshExec, connect, loadSsh };
+    return { sendUdp, tcpProbe, sshExec, locate, connect, loadSsh };
 }

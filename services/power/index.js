@@ -33,9 +33,11 @@ export function createPowerCommands({ platform: { clock }, store, events, ledger
 
     async function follow(id, action, signal) {
         const note = (outcome) => store.dispatch(powerNoted({ id, action, outcome }));
+        // It has just taken a login, so probes that call it offline can't see it.
+        const isUnseen = stateOf(id) === 'offline';
         const wait = waitForState(store, (state) => {
             const machine = selectMachine(state, id);
-            if (!machine || selectWhyUnprobed(state, machine)) return 'unwatched';
+            if (!machine || isUnseen || selectWhyUnprobed(state, machine)) return 'unwatched';
             return stateOf(id) === 'offline' && 'offline';
         });
         note('waiting');
@@ -58,7 +60,7 @@ export function createPowerCommands({ platform: { clock }, store, events, ledger
 
         stopFollowing(id);
         if (action === 'sleep') status.letSleep(id);
-        else status.expectSilence(id);
+        status.expectSilence(id);
         following.set(id, new AbortController());
         follow(id, action, following.get(id).signal).catch(ignoreCancelled);
         return result;

@@ -28,7 +28,7 @@ export function createHostKeys({ store, events }) {
         const facts = {};
         for (const { before, after } of changes.filter((change) => !change.after.deleted)) {
             if (selectMemory(store.getState(), after.id).hostKey) continue;
-            if (origin === 'user' && !before && metInEditor?.target === targetOf(after)) {
+            if (origin === 'user' && metInEditor?.target === targetOf(after)) {
                 facts[after.id] = { hostKey: metInEditor.hostKey };
             }
             // With no pin, nothing else keeps the saved password from an address that someone else chose.

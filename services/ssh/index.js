@@ -11,8 +11,7 @@ export function createSsh(context) {
     const jobs = new Map();
     let deviceKey = null;
 
-    async function runJob(machine, answers, work) {
-        const { id } = machine;
+    async function runJob(machine, answers, work, id = machine.id) {
         if (jobs.has(id)) throw new Problem('sshBusy');
         const job = new AbortController();
         const onStep = (step) => store.dispatch(sshStepped({ id, step }));

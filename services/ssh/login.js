@@ -35,9 +35,14 @@ export function createLogin(context) {
         if (!machine.sshUser || !machine.host) throw new Problem('sshNotSetUp');
         requireNetwork(store.getState(), machine);
 
-        const { keyLogin, hostKey, hostUnconfirmed } = selectMemory(store.getState(), machine.id);
+        const { keyLogin, hostKey, hostUnconfirmed, hasSshPassword } = selectMemory(
+            store.getState(),
+            machine.id,
+        );
+        // An iPhone's keychain outlives a reinstall and the pinned key doesn't, so a password that isn't remembered is not used.
+        const isSavedUsable = hasSshPassword && !hostUnconfirmed;
         const password =
-            answers.password || (hostUnconfirmed ? null : await secrets.read('ssh', machine.id, signal));
+            answers.password || (isSavedUsable ? await secrets.read('ssh', machine.id, signal) : null);
         if (!password && !keyLogin) {
             throw new Problem('passwordNeeded', {
                 reason: hostUnconfirmed ? 'hostChanged' : 'missing',
@@ -53,8 +58,29 @@ export function createLogin(context) {
 
         async function workOnLogin({ run, software, loggedInBy }) {
             if (loggedInBy === 'password') passwordWorked();
-            const runWithPassword = (command) => run(command, password ? `${password}\n` : '');
-            return work({ run, runWithPassword, software, hasPassword: Boolean(password) });
+
+            async function runWithPassword(command) {
+                const {
+                    status: exitStatus,
+                    stdout,
+                    stderr,
+                } = await run(command, password ? `${password}\n` : '');
+                if (exitStatus === 0) passwordWorked();
+                // Where sudo needs no password, the command gets that line, and may print it.
+                const hide = (text) => (password ? text.replaceAll(`${password}\n`, '\n') : text);
+                return { status: exitStatus, stdout: hide(stdout), stderr: hide(stderr) };
+            }
+
+            try {
+                return await work({ run, runWithPassword, software, hasPassword: Boolean(password) });
+            } catch (error) {
+                // After a key login nothing has proved the password. In another language, only sudo's name tells.
+                const isUnexplained =
+                    !password && error.code === 'commandFailed' && /^sudo\b/.test(error.details.output);
+                if (loggedInBy === 'password' || (error.code !== 'sudoPassword' && !isUnexplained))
+                    throw error;
+                throw new Problem('passwordNeeded', { reason: password ? 'sudoRefused' : 'sudo' });
+            }
         }
 
         try {
@@ -73,13 +99,9 @@ export function createLogin(context) {
                 signal,
                 work: workOnLogin,
             });
-            passwordWorked();
             return { ...result, secretProblem: await saving };
-        } catch (error) {
+        } finally {
             await saving;
-            throw error.code === 'sudoPassword' && !password
-                ? new Problem('passwordNeeded', { reason: 'sudo' })
-                : error;
         }
     };
 }

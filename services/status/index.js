@@ -111,6 +111,8 @@ export function createStatus({ platform: { clock }, store, events, net, limiter,
         statuses.flushNow();
     }
 
+    const probeAll = () => probe([...watchers.keys()]);
+
     /** The user's refresh of one machine, or with no `id` of all. It probes those put to sleep too. */
     async function refresh({ id }) {
         await network.refresh();
@@ -131,7 +133,7 @@ export function createStatus({ platform: { clock }, store, events, net, limiter,
         /** A probe can wake a sleeping computer, so none is sent until the user wakes or refreshes it. */
         letSleep: (id) => setSleptAt(id, clock.now()),
         sshConnected,
-        probeAll: () => probe([...watchers.keys()]),
-        commands: { refresh },
+        probeAll,
+        commands: { refresh, probeAll },
     };
 }

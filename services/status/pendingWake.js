@@ -8,6 +8,7 @@ export function createPendingWake(clock, { stateBefore, probeTimeoutMs, isRestar
     const sentAt = clock.now();
     let startedAt = clock.uptime();
     let isWatchedThroughout = true;
+    let hasAnswered = false;
     let wasDown = stateBefore === 'offline' || stateBefore === 'waking';
 
     const elapsedMs = () => Math.round(clock.uptime() - startedAt);
@@ -23,6 +24,10 @@ export function createPendingWake(clock, { stateBefore, probeTimeoutMs, isRestar
         isWorthTiming: () => sawBoot() && !isRestart && stateBefore !== 'waking',
         hasTimeLeft: () => elapsedMs() < WAKE_TIMEOUT_MS,
         canBeJudged: () => !isRestart && elapsedMs() < STALE_AFTER_MS,
+        hasAnswered: () => hasAnswered,
+        noteAnswer() {
+            hasAnswered = true;
+        },
         noteDown() {
             wasDown = true;
         },

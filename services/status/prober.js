@@ -43,16 +43,17 @@ export function createProber(
         return result.outcome === 'open';
     }
 
-    function attempt(port, lane) {
+    async function attempt(port, lane) {
         const noteStart = () => isSsh(port) && sshPace.started(targetOf(port));
         queued.add(port);
         noteStart();
+        const place = await net.locate(machine.host);
         return limiter[lane](async () => {
             queued.delete(port);
             if (signal.aborted) return false;
             noteStart();
             const order = ++attemptCount;
-            const result = await net.tcpProbe(machine.host, port, timeoutMs());
+            const result = place.outcome ? place : await net.tcpProbe(place.address, port, timeoutMs());
             if (isSsh(port)) sshPace.ended(targetOf(port), result);
             return record(port, order, result);
         });

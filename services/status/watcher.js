@@ -51,6 +51,8 @@ export function createWatcher(probing, { surroundings, report }) {
         ...sighting.note(state, at, { nextLookMs: surroundings.intervalMs(), witnessed }),
     });
 
+    const isAwaitingAnswer = () => wake !== null && !wake.hasAnswered();
+
     function releaseWaiters() {
         isFirstLookUnderWay = false;
         waitingForVerdict.forEach((resolve) => resolve());
@@ -58,6 +60,7 @@ export function createWatcher(probing, { surroundings, report }) {
     }
 
     function onAnswer(address) {
+        wake?.noteAnswer();
         const hasBooted = status.state === 'waking' && wake.sawBoot();
         if (hasBooted && wake.isWorthTiming())
             report.wakeTime({ at: wake.sentAt, onlineMs: wake.elapsedMs() });
@@ -77,11 +80,11 @@ export function createWatcher(probing, { surroundings, report }) {
         if (wake && streamReady && wake.isWorthTiming()) {
             report.wakeTime({ at: wake.sentAt, streamMs: wake.elapsedMs() });
         }
-        if (streamReady || !machine.streamCheck) {
+        if ((streamReady || !machine.streamCheck) && !isAwaitingAnswer()) {
             wake = null;
             update({ wakeFailure: null });
         }
-        update({ streamReady, awaitingStream: wake !== null });
+        update({ streamReady, awaitingStream: wake !== null && machine.streamCheck && !streamReady });
     }
 
     function onResult({ isAnswer, address }) {
@@ -91,6 +94,8 @@ export function createWatcher(probing, { surroundings, report }) {
     }
 
     function onSilence(firstFailedAt) {
+        // It did wake, and has gone off again.
+        if (wake?.hasAnswered()) wake = null;
         if (wake?.hasTimeLeft()) return wake.noteDown();
         const isUnseen = surroundings.isAway(machine) && prober.symptom() !== 'refused';
         if (wake?.canBeJudged()) update({ wakeFailure: isUnseen ? 'unseen' : 'neverWoke' });
@@ -106,9 +111,11 @@ export function createWatcher(probing, { surroundings, report }) {
 
     async function check() {
         const lane = status.state;
+        const isFirstLook = portOutcomes.size === 0;
         if (await prober.round(lane)) return true;
         const firstFailedAt = clock.now();
-        if (lane !== 'offline' && (await prober.round(lane))) return true;
+        const isFirstFailure = lane === 'online' || lane === 'unknown' || isFirstLook;
+        if (isFirstFailure && (await prober.round(lane))) return true;
         // An attempt from the fast pace may have been answered meanwhile.
         if (status.state === lane) onSilence(firstFailedAt);
         releaseWaiters();
@@ -139,7 +146,7 @@ export function createWatcher(probing, { surroundings, report }) {
     async function watch(signal) {
         let isUp = status.state === 'online';
         for (;;) {
-            const isBooting = wake !== null && !isUp;
+            const isBooting = isAwaitingAnswer() && !isUp;
             if (isBooting) await followBoot(signal);
             isUp = (isBooting && status.state === 'online') || (await check());
             report.round();

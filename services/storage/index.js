@@ -8,11 +8,12 @@ import { createWriteQueue } from './writeQueue.js';
 
 /** The Redux store over these slices, and the `persistence` that keeps it on the platform's storage. */
 export function createStoredState(slices, storage) {
-    const queue = createWriteQueue(storage);
+    const queue = createWriteQueue(storage, () => store.getState());
     let loaded = null;
 
-    async function write() {
-        await queue.write(store.getState());
+    /** Resolves once the state has landed. When it can't, `undo` runs before the failure is thrown. */
+    async function flush({ undo } = {}) {
+        await queue.write(undo);
         store.dispatch(storageChanged({ writeProblem: null }));
     }
 
@@ -24,7 +25,7 @@ export function createStoredState(slices, storage) {
             timeout: 0,
             getStoredState: async () => loaded.sections,
             serialize: false,
-            storage: { setItem: async () => selectStorage(store.getState()).phase === 'ready' && write() },
+            storage: { setItem: async () => selectStorage(store.getState()).phase === 'ready' && flush() },
             writeFailHandler: (error) => store.dispatch(storageChanged({ writeProblem: problemOf(error) })),
         },
         combineSlices(...slices),
@@ -41,23 +42,13 @@ export function createStoredState(slices, storage) {
             throw error;
         }
         await new Promise((resolve) => persistStore(store, null, resolve));
-        if (!loaded.recovery) queue.assumeWritten(store.getState());
+        if (!loaded.recovery) queue.assumeWritten();
         store.dispatch(storageChanged({ phase: 'ready', loadProblem: null, recovery: loaded.recovery }));
-    }
-
-    /** Resolves once the state has landed. When it can't, `undo` runs before the failure is thrown. */
-    async function flush({ undo } = {}) {
-        try {
-            await write();
-        } catch (error) {
-            undo?.();
-            throw error;
-        }
     }
 
     async function close() {
         if (selectStorage(store.getState()).phase !== 'ready') return;
-        const lastWrite = write().catch(() => {});
+        const lastWrite = flush().catch(() => {});
         store.dispatch(storageChanged({ phase: 'closed' }));
         await lastWrite;
         await queue.idle();

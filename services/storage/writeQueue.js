@@ -3,19 +3,23 @@ import { Problem, causeOf } from '../../utils/Problem.js';
 import { encodeStore } from './format.js';
 
 /** Writes one state at a time, always the latest, and never one that is on disk already. */
-export function createWriteQueue(storage) {
+export function createWriteQueue(storage, getState) {
     const queue = new PQueue({ concurrency: 1 });
-    let latest = null;
     let waiting = null;
+    let waitingUndos = [];
     let writtenText = null;
 
     async function writeLatest() {
+        const undos = waitingUndos;
         waiting = null;
-        const text = encodeStore(latest);
+        waitingUndos = [];
+        const text = encodeStore(getState());
         if (text === writtenText) return;
         try {
             await storage.write(text);
         } catch (error) {
+            // Here, so that the next write can't carry what the user is told was not saved.
+            undos.forEach((undo) => undo());
             throw new Problem('saveFailed', causeOf(error));
         }
         writtenText = text;
@@ -23,17 +27,15 @@ export function createWriteQueue(storage) {
         queue.add(() => text === writtenText && storage.writeBackup(text).catch(() => {}));
     }
 
-    function write(state) {
-        latest = state;
+    function write(undo) {
+        if (undo) waitingUndos.unshift(undo);
         waiting ??= queue.add(() => Promise.resolve().then(writeLatest));
         return waiting;
     }
 
     return {
         write,
-        assumeWritten(state) {
-            writtenText = encodeStore(state);
-        },
+        assumeWritten: () => (writtenText = encodeStore(getState())),
         idle: () => queue.onIdle(),
     };
 }

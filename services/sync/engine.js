@@ -53,6 +53,8 @@ export function startSyncEngine({ platform: { syncStore, clock }, store, events,
         if (!signedIn) return { condition: 'signedOut' };
         // A notice that came while the account was being read has another exchange coming.
         if (isWanted && meta().accountChanged) return {};
+        // Until the account can be told again, it may be someone else's.
+        if (!token && meta().accountToken && !meta().accountChanged) return { condition: 'failing' };
         noteAccount(token);
         const remote = mayExchange() && (await inTime(syncStore.pull()));
         if (!mayExchange() || !remote) return { condition: 'starting' };
@@ -68,7 +70,7 @@ export function startSyncEngine({ platform: { syncStore, clock }, store, events,
         if (push.length > 0) await inTime(syncStore.push(push));
 
         notePending(local, [...unfitIds, ...blockedIds], changes.length + push.length > 0);
-        const condition = unfitIds.length > 0 ? 'full' : 'working';
+        const condition = isOverQuota || unfitIds.length > 0 ? 'full' : 'working';
         return { condition, checkedAt: clock.now(), unreadableCount: remote.unreadableIds.length };
     }
 

@@ -1,10 +1,10 @@
 import { KINDS, MAX_NAME_LENGTH } from '../../constants/machine.js';
 import { hostFault } from '../../utils/host.js';
-import { broadcastOf, isIpv4, prefixOfMask } from '../../utils/ipv4.js';
+import { broadcastOf, findAddresses, isIpv4, prefixOfMask } from '../../utils/ipv4.js';
 import { readPastedMac } from '../../utils/macEntry.js';
 import { shorten, singleLine } from '../../utils/text.js';
 
-const NO_VALUE = /^(?:[-–?*~]*|n\/?a|none|null|unknown|dhcp|auto|0\.0\.0\.0)$/i;
+const NO_VALUE = /^[[(]?(?:[-–?*~]*|n\/?a|none|null|unknown|dhcp|auto|0\.0\.0\.0)[\])]?$/i;
 const IPV6 = /^[0-9a-f]*:[0-9a-f]*:[0-9a-f:%\w]*$/i;
 const OS_WORDS = {
     windows: /^win/i,
@@ -26,7 +26,8 @@ const flagOf = (text) =>
 function readAddress(text = '', { netmask = '', broadcastAddr: statedBroadcast } = {}) {
     const [, address, prefixText, port] = /^(\d[\d.]*)(?:\/(\d\d?)|:(\d+))$/.exec(text) ?? [text, text];
     if (!address || IPV6.test(address)) return {};
-    if (!isIpv4(address)) return { host: address };
+    // As in "`10.0.0.2`", or an IPv6 address in the same cell.
+    if (!isIpv4(address)) return { host: (hostFault(address) && findAddresses(address)[0]) || address };
 
     const prefix = prefixText ? Number(prefixText) : prefixOfMask(netmask);
     const broadcastAddr = prefix > 0 && prefix < 31 ? broadcastOf({ address, prefix }) : undefined;
@@ -43,14 +44,15 @@ export function draftOf(values) {
         ? readPastedMac(values.mac.slice(0, 200))
         : { fault: 'It has no MAC address.' };
     // Some tools keep the display name under "hostname", so it is an address only where it can be one.
-    const hostname =
-        values.hostname && (!hostFault(values.hostname) || (values.name && present(values.hostname)))
-            ? values.hostname
-            : undefined;
+    const isAddress =
+        values.hostname &&
+        (!hostFault(values.hostname) ||
+            (values.name && present(values.hostname) && !values.hostname.includes(' ')));
+    const hostname = isAddress ? values.hostname : undefined;
     const address = readAddress(present(values.ip) ?? hostname, values);
     const host = address.host ?? readAddress(hostname).host ?? readAddress(values.sshHost).host;
     const name =
-        fitted(values.name || values.label || values.hostname || values.key || host) ||
+        fitted(values.name || values.label || present(values.hostname) || values.key || host) ||
         (mac && `Computer ${mac.slice(-4)}`);
     if (fault) return { name, fault };
 

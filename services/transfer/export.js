@@ -16,6 +16,7 @@ const exported = (machine) => ({
     id: machine.id,
     ...Object.fromEntries(FIELDS.map((field) => [field, machine[field]])),
     mac: formatMac(machine.mac),
+    updatedAt: machine.updatedAt,
 });
 
 const WRITERS = {

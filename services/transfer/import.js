@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import isUtf8 from 'isutf8';
 import { MAX_MACHINES } from '../../constants/machine.js';
 import { MAX_IMPORT_BYTES } from '../../constants/transfer.js';
 import { Problem } from '../../utils/Problem.js';
@@ -19,14 +19,19 @@ function textOf({ text, base64 }) {
     }
     if (text !== undefined) return text;
     const bytes = Buffer.from(base64, 'base64');
-    try {
-        return iconv.decode(bytes, chardet.detect(bytes));
-    } catch {
-        throw new Problem('importNotText');
-    }
+    // A byte order mark overrules the encoding that is named here.
+    return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
 }
 
-const fromRows = (rows) => rows.map(({ place, values }) => ({ place, ...draftOf(values) }));
+/** Other tools repeat a MAC, as lease lists do, and the last row counts. In Rouse's own CSV each row is a machine. */
+function fromRows(rows) {
+    const candidates = new Map();
+    for (const { place, values } of rows) {
+        const candidate = { place, ...draftOf(values) };
+        candidates.set((!values.probeMode && candidate.draft?.mac) || candidate, candidate);
+    }
+    return [...candidates.values()];
+}
 
 function fromOwnExport({ version, machines }) {
     if (version > EXPORT_VERSION) throw new Problem('importTooNew');
@@ -35,6 +40,7 @@ function fromOwnExport({ version, machines }) {
         place: `Entry ${index + 1}`,
         id: isMachineId(machine?.id) ? machine.id : undefined,
         name: typeof machine?.name === 'string' ? shorten(singleLine(machine.name), 60) : undefined,
+        backedUpAt: Number.isSafeInteger(machine?.updatedAt) ? machine.updatedAt : 0,
         draft: { ...machine },
     }));
 }
@@ -51,7 +57,8 @@ function candidatesIn(text) {
     }
     if (tree?.format === EXPORT_FORMAT && Array.isArray(tree.machines)) return fromOwnExport(tree);
     const rows = readTree(tree);
-    return fromRows(rows.length > 0 ? rows : (parseTable(text) ?? readText(text)));
+    const isSettled = rows.length > 0 || (format && mustParse);
+    return fromRows(isSettled ? rows : (parseTable(text) ?? readText(text)));
 }
 
 function checked({ draft, fault, ...entry }) {
@@ -73,14 +80,11 @@ export function readImport(source) {
         .replace(/^\ufeff/, '');
     if (text.includes('\0')) throw new Problem('importNotText');
 
-    const seen = new Set();
+    const ids = new Set();
     const entries = candidatesIn(text)
         .map(checked)
-        .filter(({ id, fields }) => {
-            const key = id ?? JSON.stringify(fields);
-            return !fields || (!seen.has(key) && seen.add(key));
-        });
+        .filter(({ id }) => !id || (!ids.has(id) && ids.add(id)));
     if (entries.length === 0) throw new Problem('importEmpty');
-    if (seen.size > MAX_MACHINES) throw new Problem('importTooMany');
+    if (entries.filter(({ fields }) => fields).length > MAX_MACHINES) throw new Problem('importTooMany');
     return entries;
 }

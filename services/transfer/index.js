@@ -42,8 +42,9 @@ export function createTransferCommands({ platform: { clock, random }, store, led
             added = judge(entries, records)
                 .filter(({ verdict }) => verdict === 'new')
                 .map((entry) => ({ ...entry, id: entry.id ?? random.uuid() }));
-            const additions = added.map(({ id, fields }) => ({
+            const additions = added.map(({ id, fields, backedUpAt }) => ({
                 id,
+                backedUpAt,
                 ...fields,
                 ...(!withCommands && { customCommands: {} }),
             }));

@@ -43,9 +43,11 @@ function layoutOf(lines) {
     const lacks = (...fields) => !fields.some((field) => columns.includes(field));
     if (lacks('mac')) assign('mac', isMacValue);
     if (lacks('ip')) assign('ip', isIpv4);
+    // Under a header that isn't understood, any but the first column may as well be a password.
+    if (headerAt >= 0) columns.forEach((field, at) => (columns[at] = at > 0 ? (field ?? null) : field));
     if (lacks(...NAME_FIELDS))
-        assign('name', (cell) => /\p{L}/u.test(cell) && !/^(?:icmp|arp|tcp)$/i.test(cell));
-    if (lacks(...NAME_FIELDS)) assign('name', Boolean);
+        assign('name', (cell) => /\p{L}/u.test(cell) && !/^(?:icmp|arp|tcp|up|down)$/i.test(cell));
+    if (lacks(...NAME_FIELDS)) assign('name', (cell) => /^\d+$/.test(cell));
     return { columns, dataAt: headerAt >= 0 ? headerAt + 1 : firstData, score: best + splitCleanly.length };
 }
 
@@ -92,6 +94,8 @@ export function parseTable(text) {
         layout.columns.forEach((field, at) => {
             if (field && cells[at]) values[field] ??= unguardCell(cells[at]);
         });
+        // In an inventory, a column called only "Port" is more often the switch's.
+        if (!/^[79]\b/.test(values.port)) delete values.port;
         const isHeaderAgain = fieldOf(values.mac ?? '') === 'mac' && findMacs(values.mac).length === 0;
         if (!isHeaderAgain) addRow(rows, { place, values });
     });

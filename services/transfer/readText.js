@@ -1,5 +1,5 @@
 import { addRow } from './rows.js';
-import { readLine } from './textLine.js';
+import { readLine, splitAtMacs } from './textLine.js';
 
 const MOST_SPLITS = 4;
 
@@ -11,6 +11,9 @@ function blocksOf(text) {
         .split('\n')
         .map((line, index) => ({ line, number: index + 1 }))
         .filter(({ line }) => !/^\s*(?:#|\/\/|$)/.test(line));
+    const gapAbove = (index) => lines[index].number - (lines[index - 1]?.number ?? -Infinity);
+    // In double-spaced text, only a wider gap than the usual one parts two computers.
+    const usualGap = lines.reduce((least, entry, index) => Math.min(least, gapAbove(index)), Infinity);
     const indentOf = (entry) => entry?.line.search(/\S/) ?? 0;
 
     const blocks = [[]];
@@ -18,10 +21,11 @@ function blocksOf(text) {
         const isHeading =
             indentOf(lines[index + 1]) > indentOf(entry) &&
             (indentOf(entry) === 0 || entry.line.trimEnd().endsWith('{'));
-        if (isHeading) blocks.push([]);
-        const { mac, ip, name } = readLine(entry.line);
-        if (mac || ip || name)
-            blocks.at(-1).push({ mac, ip, name, number: entry.number, label: labelOf(entry.line) });
+        if (isHeading || (indentOf(entry) === 0 && gapAbove(index) > usualGap)) blocks.push([]);
+        for (const said of splitAtMacs(entry.line).map(readLine)) {
+            if (said.mac || said.ip || said.name)
+                blocks.at(-1).push({ ...said, number: entry.number, label: labelOf(entry.line) });
+        }
     });
     return blocks.filter((block) => block.length > 0);
 }
@@ -41,6 +45,18 @@ function recordsOf(lines, splitsLeft = MOST_SPLITS) {
     return rest.flatMap((part) => recordsOf(part, splitsLeft - 1));
 }
 
+/** A word beside several MACs is a vendor, a state or an interface, in whatever language, and no name. */
+function withoutRepeatedGuesses(blocks) {
+    const guesses = blocks.flat().filter(({ isGuess, name }) => isGuess && name);
+    const lastMacs = new Map(guesses.map(({ name, mac }) => [name, mac]));
+    const repeated = new Set(
+        guesses.filter(({ name, mac }) => lastMacs.get(name) !== mac).map(({ name }) => name),
+    );
+    return blocks.map((block) =>
+        block.map((line) => (line.isGuess && repeated.has(line.name) ? { ...line, name: undefined } : line)),
+    );
+}
+
 /** The rows in free text, such as a lease file or what `arp`, `ip`, `ipconfig` or `nmap` prints. One for each MAC. */
 export function readText(text) {
     const rows = [];
@@ -50,13 +66,13 @@ export function readText(text) {
             byMac.set(mac, { mac });
             addRow(rows, { place: `Line ${number}`, values: byMac.get(mac) });
         }
-        byMac.get(mac).ip ??= ip;
-        byMac.get(mac).name ??= name;
+        // A lease file's last entry is its current one.
+        Object.assign(byMac.get(mac), ip && { ip }, name && { name });
     }
 
     // A name that stands alone, as ipconfig's Host Name does, belongs to the adapters after it.
     let headingName;
-    for (const block of blocksOf(text)) {
+    for (const block of withoutRepeatedGuesses(blocksOf(text))) {
         const isWhole = ({ mac, ip, name }) => mac && (ip || name);
         // In a table, a line without a MAC is another host, and its address belongs to no other line.
         const records = block.some(isWhole) ? block.map((line) => [line]) : recordsOf(block);

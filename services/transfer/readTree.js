@@ -1,9 +1,16 @@
 import { MAX_IMPORT_DEPTH } from '../../constants/transfer.js';
 import { Problem } from '../../utils/Problem.js';
+import { findMacs, isUsableMac } from '../../utils/mac.js';
 import { addRow, isMacValue } from './rows.js';
 import { fieldOf } from './synonyms.js';
 
 const INHERITED_FIELDS = ['broadcastAddr', 'wolPort', 'netmask'];
+
+// `ssh: {user}` means `sshUser`, and the items of `ips: [{ip}]` describe their parent.
+const PART_OF_A_LABEL = /^(?:ssh|broadcast|wol|probe)$/i;
+const LIST_OF_ADDRESSES = /^(?:ips|address|addr_info)$/i;
+const MOST_PARTS = 20;
+const LONGEST_VALUE = 500;
 
 const isBranch = (value) => typeof value === 'object' && value !== null;
 const isSeparatedMac = (text) => /[:.-]/.test(text) && isMacValue(text);
@@ -22,21 +29,27 @@ export function readTree(tree) {
         const strayMacs = [];
         function take(label, value) {
             const scalar = Array.isArray(value) ? value[0] : value;
-            if (isBranch(scalar)) return;
             const field = cachedFieldOf(label);
-            const text = String(scalar ?? '').trim();
-            if (field) values[field] ||= text;
-            else if (field === undefined && isSeparatedMac(text) && label in node)
-                strayMacs.push({ name: label, mac: text });
+            if (isBranch(scalar) || field === null) return;
+            const text = String(scalar ?? '').slice(0, LONGEST_VALUE);
+            if (field === 'sshPassword') values[field] = text;
+            // In `{"Gaming PC": "A1:…"}` the key is the name.
+            else if (field !== 'mac' && isSeparatedMac(text))
+                strayMacs.push({ name: field === 'ip' ? undefined : label, mac: text });
+            else if (field) values[field] ||= text.trim();
         }
         for (const [key, value] of Object.entries(node)) {
-            // `ssh: {user}` means `sshUser`.
-            if (!isBranch(value) || Array.isArray(value)) take(key, value);
-            else if (/^(?:ssh|broadcast|wol|probe)$/i.test(key)) {
-                for (const inner of Object.keys(value).slice(0, 20)) take(`${key} ${inner}`, value[inner]);
+            take(key, value);
+            const prefix = PART_OF_A_LABEL.test(key) ? `${key} ` : LIST_OF_ADDRESSES.test(key) ? '' : null;
+            if (prefix === null) continue;
+            for (const part of (Array.isArray(value) ? value.slice(0, MOST_PARTS) : [value]).filter(
+                isBranch,
+            )) {
+                for (const inner of Object.keys(part).slice(0, MOST_PARTS)) take(prefix + inner, part[inner]);
+                if (prefix === '') visited.add(part);
             }
         }
-        return { values, strayMacs };
+        return { values, strayMacs: strayMacs.filter(({ mac }) => isUsableMac(findMacs(mac)[0].mac)) };
     }
 
     function visit(node, key, inherited, depth) {

@@ -7,14 +7,19 @@ import { foldText } from '../../utils/text.js';
 const SYNONYMS = [
     ['sshPassword', /^ssh pass(?:word|wd|wort)?$/],
     ['secureOn', /^secure ?on$/],
-    // Values that look like a computer's MAC or address and are not, and anything that would run.
+    // Secrets, anything that would run, and values that look like a computer's MAC or address and are not.
     [
         null,
-        /pass(?:word|wd|wort)|secure ?on|\b(?:bssid|duid|client id|gateway|router|dns server|vendor|serial|commands?|cmd)\b/,
+        /pass(?:word|wd|wort)|secure ?on|\b(?:pwd?|pass|passe|pin|secret|token|kennwort|contrasena|senha)\b|пароль|密码/,
+    ],
+    [null, /\b(?:commands?|cmd|bssid|duid|client id|gateway|dns server|vendor|serial)\b/],
+    [
+        null,
+        /\b(?:ap|gw|sw|switch|router|uplink|wi ?fi|wlan|wireless|bluetooth) (?:mac|ip|port)\b|\bmac (?:ad+r\w* )?(?:wi ?fi|wlan)\b/,
     ],
     [
         'mac',
-        /\bmac(?:ad+r\w*)?\b|\bhw ?addr|\bhardware (?:ad+r|ether)|^(?:lladdr|ether(?:net)?)$|link layer ad|physi\w+ ad+r|adresse physique|fisic[ao]$|物理/,
+        /^(?:(?:device|client|computer|host|target|wol|wired|ethernet|lan|nic|adresse|direccion|indirizzo|endereco) )?mac(?: ?ad+r\w*)?$|\bhw ?addr|\bhardware (?:ad+r|ether)|^(?:lladdr|ether(?:net)?)$|link layer ad|physi\w+ ad+r|adresse physique|fisic[ao]$|物理/,
     ],
     ['wolPort', /^(?:wol|wake on lan|wake|udp|broadcast) ?port$/],
     ['broadcastAddr', /^(?:wol )?(?:broadcast|bcast)(?: ?ip)?(?: ?ad+r\w*)?$/],
@@ -31,7 +36,7 @@ const SYNONYMS = [
     ['port', /^(?:port|puerto|porta|poort)$/],
     [
         'ip',
-        /\bip(?: ?v4|ad+r\w*)?\b(?! ?v6)|^statusip$|^(?:fixed )?(?:addr|address|adresse|adres|direccion|indirizzo|endereco)$/,
+        /\bip(?: ?v4|ad+r\w*)?\b(?! ?v6)|^statusip$|^(?:fixed )?(?:dst|local|addr|address|adresse|adres|direccion|indirizzo|endereco)$/,
     ],
     ['hostname', /^(?:client )?(?:host(?: ?name)?|fqdn|dns name|hote|nom d hote)$/],
     [
@@ -40,7 +45,7 @@ const SYNONYMS = [
     ],
     [
         'label',
-        /^(?:device|computer|machine|pc|title|label|alias|description|gerat|rechner|bezeichnung|appareil|ordinateur|equipo|dispositivo|apparaat|netbios)$/,
+        /^(?:device|computer|machine|pc|title|label|alias|descr(?:iption)?|gerat|rechner|bezeichnung|appareil|ordinateur|equipo|dispositivo|apparaat|netbios)$/,
     ],
     ['group', /^(?:group|gruppe|groupe|grupo|gruppo|groep)$/],
     ['kind', /^(?:kind|type|typ|tipo|device ?type)$/],

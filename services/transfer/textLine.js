@@ -14,9 +14,13 @@ const MAC_LABEL = /\bmac\b|ether|hw ?addr|hardware|lladdr|physi|fisic|物理|ф�
 
 const CLIENT_ID = /\b(?:[0-9a-f]{2}:){6,}[0-9a-f]{2}\b/gi;
 
+const SETTING_LABEL =
+    /(?:\badd )?\b(?:dhcp-host|(?:mac-)?address|hosts|comment|static_leases) ?=|\b(?:server|client-id)=\S*/gi;
+const NOT_A_NAME = /^(?:mac|ip)(?:\W*ad+r\w*)?$|^[(\\]/i;
+
 // What tools print around a name: states, flags and interfaces.
 const NOISE =
-    /(?:^|\s)(?:(?:dev|on) \S+|\[.*?\]|\S*::\S*|(?:\w+:){3,}\w+|\d{9,}|0|(?:eth|en[ops]?|wl[a-z]*|br|vlan)\d\w*|br-lan|lladdr|ether|at|ifscope|permanent|reachable|stale|delay|probe|0x\w+|d[yi]n[aá]m\p{L}*|stati(?:c|sch|que)|estático|[*?-]|C|CM)(?=\s|$)/giu;
+    /(?:^|\s)(?:(?:dev|on) \S+|\[.*?\]|\S*::\S*|(?:\w+:){3,}\w+|\d{9,}|0|(?:eth|en[ops]?|wl[a-z]*|(?:vm|vir)?br|bond|vlan)\d\w*|br-lan|lladdr|ether|at|ifscope|permanent|reachable|stale|delay|probe|0x\w+|d[yi]n[aá]m\p{L}*|stati(?:c|sch|que)|estático|[动静]态|[動静]的|(?:динам|стат)ический|[*?-]|C|CM)(?=\s|$)/giu;
 
 /** Twelve bare digits may be a byte count, or the end of a name such as br-3f2a9c1d4e5b. */
 const isOtherNumber = (spelling, label) =>
@@ -30,12 +34,13 @@ function nameBeside(line, spelling, addresses) {
         line.replace(CLIENT_ID, ''),
     );
     const cells = rest
-        .split(/[\t,;|]| {2,}| - /)
-        .map((cell) => unquote(cell.replace(NOISE, '').replace(/^[\s:=#()]+|[\s:=(]+$/g, '')));
-    return cells.find((cell) => cell && !/^(?:mac|ip)(?:\W*ad+r\w*)?$/i.test(cell));
+        .replace(SETTING_LABEL, '\t')
+        .split(/[\t,;|=]| {2,}| - /)
+        .map((cell) => unquote(cell.replace(NOISE, '').replace(/^[\s:#]+|[\s:]+$/g, '')));
+    return cells.find((cell) => /\p{L}/u.test(cell) && !NOT_A_NAME.test(cell));
 }
 
-/** What one line of free text says: its `mac`, `ip` and `name`, each where it has one. */
+/** What one line of free text says: its `mac`, `ip` and `name`, each where it has one. A name that no label announced `isGuess`. */
 export function readLine(text) {
     const line = plainForms(text.slice(0, LONGEST_LINE));
     const labelOf = (value) =>
@@ -60,7 +65,7 @@ export function readLine(text) {
     );
 
     const named =
-        /([\w.-]+) \((?:\d+\.){3}\d+\)/.exec(line) ??
+        /(?<![\w.-])([\w.-]+) \((?:\d+\.){3}\d+\)/.exec(line) ??
         /^\s*host (\S+) \{/.exec(line) ??
         (!mac && NAME_LABEL.exec(line));
     if (named) return { mac, ip, name: unquote(named[1]) };
@@ -71,5 +76,29 @@ export function readLine(text) {
         !ip &&
         (/^\s.*:\s*$/.test(labelOf(spelling)) ||
             MAC_LABEL.test(labelOf(spelling).replace(/mac (?:mini|pro|studio)/, '')));
-    return { mac, ip, name: mac && !isLabelled ? nameBeside(line, spelling, addresses) : undefined };
+    return {
+        mac,
+        ip,
+        name: mac && !isLabelled ? nameBeside(line, spelling, addresses) : undefined,
+        isGuess: true,
+    };
+}
+
+/** A line that lists several computers, as a router's settings may, as one line for each. */
+export function splitAtMacs(line) {
+    const spellings = findMacs(line)
+        .filter(({ mac }) => isUsableMac(mac))
+        .map(({ spelling }) => spelling);
+    const isList =
+        spellings.length > 1 && /\W/.test(spellings[0]) && !/permaddr|bssid|client.?id/i.test(line);
+    if (!isList) return [line];
+
+    const plain = plainForms(line);
+    const leadsWithAddress = findAddresses(plain.slice(0, plain.indexOf(spellings[0]))).length > 0;
+    let end = 0;
+    const cuts = spellings.map((spelling) => {
+        end = plain.indexOf(spelling, end) + spelling.length;
+        return leadsWithAddress ? end : end - spelling.length;
+    });
+    return [0, ...cuts].map((start, index) => plain.slice(start, cuts[index]).trim());
 }

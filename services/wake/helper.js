@@ -42,21 +42,30 @@ const HELPER_CODES = {
     helperNoTool: 'helperNoTool',
 };
 
-/** Has the machine's helper send the packets on its own network. Gives the path that they took. */
-export async function sendThroughHelper({ store, ssh }, machine, secureOn) {
-    const helper = selectMachine(store.getState(), machine.helperId);
+/**
+ * Has a helper send the packets on its own network, over one login however many machines there are.
+ * `wakes` are `{machine, secureOn, onSent}`, and `onSent` hears the path that the packets took.
+ */
+export async function sendThroughHelper({ store, ssh }, helperId, wakes) {
+    const helper = selectMachine(store.getState(), helperId);
     if (!helper) throw new Problem('helperGone');
     const helperName = helper.name;
     if (helper.os === 'windows') throw new Problem('helperIsWindows', { helperName });
 
     try {
         await ssh.withLogin(helper, {}, async ({ run }) => {
-            const result = await run(
-                relayCommand(machine, Boolean(secureOn)),
-                magicPacketHex(machine.mac, secureOn),
-            );
-            if (result.status === NO_TOOL_STATUS) throw new Problem('helperNoTool');
-            expectSuccess(result);
+            for (const { machine, secureOn, onSent } of wakes) {
+                const result = await run(
+                    relayCommand(machine, Boolean(secureOn)),
+                    magicPacketHex(machine.mac, secureOn),
+                );
+                if (result.status === NO_TOOL_STATUS) throw new Problem('helperNoTool');
+                expectSuccess(result);
+                onSent({
+                    helperName,
+                    routes: [{ from: helper.host, to: machine.broadcastAddr, port: machine.wolPort }],
+                });
+            }
         });
     } catch (error) {
         throw new Problem(HELPER_CODES[error.code] ?? 'helperFailed', {
@@ -64,5 +73,4 @@ export async function sendThroughHelper({ store, ssh }, machine, secureOn) {
             inner: problemOf(error),
         });
     }
-    return { helperName, routes: [{ from: helper.host, to: machine.broadcastAddr, port: machine.wolPort }] };
 }

@@ -24,7 +24,7 @@ export function createWakeCommands(context) {
         return machine.host;
     }
 
-    async function sendDirectly(machine, secureOn, onSent) {
+    async function sendDirectly({ machine, secureOn, onSent }) {
         const destination = destinationOf(machine);
         try {
             const target = { ...machine, broadcastAddr: destination, secureOnDigits: secureOn };
@@ -36,40 +36,50 @@ export function createWakeCommands(context) {
         }
     }
 
-    async function sendWake(id) {
-        const machine = ledger.get(id);
-        requireNetwork(store.getState(), machine);
-
-        let lastWake;
-        function onSent(path) {
-            lastWake = { at: platform.clock.now(), mac: machine.mac, ...path };
-            status.expectBoot(id);
-            events.emit('wakeSent', id);
-        }
-
-        const secureOn = await secureOnOf(machine);
-        if (machine.helperId) {
-            const { sendThroughHelper } = await import('./helper.js');
-            onSent(await sendThroughHelper(context, machine, secureOn));
-        } else {
-            await sendDirectly(machine, secureOn, onSent);
-        }
-        return lastWake;
-    }
-
     /** Wakes the machines together. Gives an `{id, error}` for each one whose packets did not leave. */
     async function wakeEach(ids) {
-        const results = await Promise.allSettled(ids.map(sendWake));
-        const facts = {};
-        const failures = [];
-        results.forEach(({ value, reason }, index) => {
-            const id = ids[index];
-            if (reason) failures.push({ id, error: reason });
-            else if (selectMachine(store.getState(), id)) facts[id] = { lastWake: value };
+        const lastWakes = new Map();
+        const errors = new Map();
+        const failing = (failedIds) => (error) =>
+            failedIds.forEach((id) => errors.has(id) || errors.set(id, error));
+
+        async function prepare(id) {
+            const machine = ledger.get(id);
+            requireNetwork(store.getState(), machine);
+            function onSent(path) {
+                lastWakes.set(id, { at: platform.clock.now(), mac: machine.mac, ...path });
+                status.expectBoot(id);
+                events.emit('wakeSent', id);
+            }
+            return { machine, onSent, secureOn: await secureOnOf(machine) };
+        }
+
+        async function sendThrough(helperId, groupIds) {
+            const prepared = await Promise.all(groupIds.map((id) => prepare(id).catch(failing([id]))));
+            const wakes = prepared.filter(Boolean);
+            if (wakes.length > 0)
+                await (await import('./helper.js')).sendThroughHelper(context, helperId, wakes);
+        }
+
+        const helperOf = (id) => selectMachine(store.getState(), id)?.helperId ?? null;
+        const sendings = [...new Set(ids.map(helperOf))].flatMap((helperId) => {
+            const groupIds = ids.filter((id) => helperOf(id) === helperId);
+            return helperId
+                ? sendThrough(helperId, groupIds).catch(failing(groupIds))
+                : groupIds.map((id) =>
+                      prepare(id)
+                          .then(sendDirectly)
+                          .catch(failing([id])),
+                  );
         });
+        await Promise.all(sendings);
+
         // Remembered last, so that no packet waits for the list to be encoded and written.
-        if (failures.length < ids.length) store.dispatch(remembered(facts));
-        return failures;
+        const facts = [...lastWakes]
+            .filter(([id]) => selectMachine(store.getState(), id))
+            .map(([id, lastWake]) => [id, { lastWake }]);
+        if (facts.length > 0) store.dispatch(remembered(Object.fromEntries(facts)));
+        return ids.filter((id) => !lastWakes.has(id)).map((id) => ({ id, error: errors.get(id) }));
     }
 
     /** Resolves once the last packet has left. The machine is `waking` from the first. */
@@ -88,7 +98,7 @@ export function createWakeCommands(context) {
         const { fields, faults } = readFields({ name: 'Unlisted', mac });
         if (faults) throw new Problem('invalidFields', { faults });
         requireNetwork(store.getState(), fields);
-        await sendDirectly(fields, '', () => {});
+        await sendDirectly({ machine: fields, onSent() {} });
     }
 
     return { wake, wakeAll, wakeMac };

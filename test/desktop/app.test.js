@@ -67,7 +67,7 @@ test('SSH, import and discovery code is not loaded until it is used', async () =
     session.post('Debugger.enable');
     assert.deepEqual(
         loaded.filter((url) =>
-            /dev-tunnels|@noble|papaparse|js-yaml|xml-parser|chardet|dns-packet/.test(url),
+            /dev-tunnels|@noble|papaparse|js-yaml|xml-parser|@exodus|dns-packet/.test(url),
         ),
         [],
     );

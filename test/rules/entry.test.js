@@ -74,6 +74,7 @@ test('a MAC is found in any notation and any surrounding text', () => {
 
 for (const [pasted, cause] of [
     ['192.168.1.20', /an IP address/],
+    ['192.168.001.020', /an IP address/],
     ['192.168.100.200', /an IP address/],
     ['aa:bb:cc:dd:ee:01 aa:bb:cc:dd:ee:02', /more than one/],
     ['01:aa:bb:cc:dd:ee:ff', /too long/],

@@ -50,7 +50,7 @@ for (const [file, lacks] of [
     test(`${file} opens`, async () => {
         const { machines, commands } = await startDevice();
         await commands.importMachines({ source: { text: fixture(`formats/${file}`) }, withCommands: true });
-        const comparable = without('createdAt', 'updatedAt', ...lacks);
+        const comparable = without('createdAt', 'updatedAt', 'sortIndex', ...lacks);
         assert.deepEqual(machines().map(comparable), LIST.map(comparable));
     });
 }

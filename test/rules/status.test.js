@@ -239,3 +239,34 @@ test('200 offline machines stay within the socket limit, and delay neither an on
     assert.equal(status(last.id).state, 'online');
     assert.ok(lan.mostOpen <= 64, `${lan.mostOpen} sockets were open at once`);
 });
+
+test('a machine that woke and went off before it streamed is plainly offline', async () => {
+    const { id, wake, become, clock, seen } = await watching({}, { streamCheck: true });
+    await wake(id);
+    become(RDP);
+    await clock.advance(5000);
+    become({});
+    await clock.advance(15_000);
+    assert.deepEqual(seen('state'), ['offline']);
+    await clock.advance(200_000);
+    assert.deepEqual(seen('wakeFailure'), [null]);
+});
+
+test('a wake of a machine that only still looked online is followed as a wake', async () => {
+    const { id, wake, become, clock, seen } = await watching(RDP);
+    become({});
+    await wake(id);
+    await clock.advance(3000);
+    assert.deepEqual(seen('state'), ['waking']);
+});
+
+test("a slow name lookup doesn't pass for a silent host", async () => {
+    const { add, lan, clock, status } = await startDevice();
+    lan.hosts[HOST] = RDP;
+    lan.tcp.resolve = () => new Promise((resolve) => clock.setTimeout(() => resolve(HOST), 5000));
+    const id = await add({ host: 'pc.local' });
+    await clock.advance(4900);
+    assert.equal(status(id).state, 'unknown');
+    await clock.advance(100);
+    assert.equal(status(id).state, 'online');
+});

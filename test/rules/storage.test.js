@@ -112,7 +112,7 @@ test('settings stay within their ranges', async () => {
 });
 
 test('any series of moves gives the order that was asked for', async () => {
-    const squeeze = Array(14).fill([4, 1]);
+    const squeeze = Array(150).fill([4, 1]);
     await fc.assert(
         fc.asyncProperty(fc.array(fc.tuple(fc.nat(4), fc.nat(4))), async (moves) => {
             const device = await startDevice();
@@ -141,4 +141,20 @@ test('a keychain entry that could not be removed is removed at the next launch',
     device.keychain.remove = remove;
     await (await device.restart()).clock.advance(0);
     assert.deepEqual(device.keychain.secrets, {});
+});
+
+test('a save that failed is not carried to the disk by the write that was waiting behind it', async () => {
+    const { add, commands, storage, names } = await startDevice({ isOnScreen: false });
+    const id = await add();
+    const { write } = storage;
+    let behind;
+    storage.write = async () => {
+        storage.write = write;
+        behind = commands.changeSettings({ probeIntervalSec: 20 });
+        await new Promise(setImmediate);
+        throw systemError('EIO');
+    };
+    await commands.deleteMachine({ id });
+    await behind;
+    assert.deepEqual([names(), JSON.parse(storage.text).machines[0].deleted], [['Gaming PC'], false]);
 });

@@ -101,3 +101,27 @@ test('the password is in no state, action, result, stored text, export or log', 
         /s3cret/,
     );
 });
+
+test('a password that outlived a reinstall is not sent without its pinned key', async (t) => {
+    const { power, keychain, id, logins } = await setUp(t, { saved: '' });
+    await keychain.set(`ssh.${id}`, PASSWORD);
+    assert.deepEqual([(await power()).problem.code, logins()], ['passwordNeeded', []]);
+});
+
+test('after a key login, sudo asks in any language, and a password that it refuses is asked for again', async (t) => {
+    const { power, id, commands, target, keychain } = await setUp(t, { saved: '' });
+    await commands.installKey({ id, answers: { password: PASSWORD } });
+    target.setup.answer = () => ({ stderr: 'sudo: Ein Passwort ist notwendig', status: 1 });
+    assert.equal((await power()).problem.reason, 'sudo');
+    target.setup.answer = () => ({ stderr: 'sudo: 1 incorrect password attempt', status: 1 });
+    const { problem } = await power('shutdown', { password: 'typo', savePassword: true });
+    assert.deepEqual([problem.reason, keychain.secrets[`ssh.${id}`]], ['sudoRefused', undefined]);
+});
+
+test("a host that is only typed in the editor gets neither the saved password nor the machine's pin", async (t) => {
+    const { add, commands, target, memory } = await setUp(t);
+    const id = await add({ host: '192.0.2.99' }, { sshPassword: PASSWORD });
+    const fetchMac = (answers) => commands.fetchMac({ id, draft: target.setup.machine, answers });
+    assert.equal((await fetchMac()).problem.code, 'passwordNeeded');
+    assert.deepEqual([(await fetchMac({ password: PASSWORD })).ok, memory(id).hostKey], [true, undefined]);
+});

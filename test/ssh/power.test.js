@@ -114,3 +114,27 @@ test('a helper that cannot pass a wake on is an error that names the cause', asy
     assert.equal(await failure(), 'helperGone');
     assert.notEqual(status(id).state, 'waking');
 });
+
+test('"Wake all" through one helper is one login', async (t) => {
+    const { add, id: helperId, commands, logins, ran } = await setUp(t, { answer: () => ({}) });
+    const ids = [await add({ host: '', helperId }), await add({ host: '', helperId })];
+    assert.deepEqual(
+        [(await commands.wakeAll({ ids })).failures, logins(), ran().length],
+        [[], ['password'], 2],
+    );
+});
+
+test('a password that a command prints is not shown', async (t) => {
+    const { power } = await setUp(t, { answer: () => ({ stdout: `read: ${PIPED}`, status: 1 }) });
+    assert.equal((await power()).problem.output, 'read:');
+});
+
+test("a machine that probes can't see is not said to have gone offline", async (t) => {
+    const { power, id, state, status } = await setUp(t, {
+        machine: { probeMode: 'manual', probePort: 81 },
+        answer: () => ({}),
+    });
+    await until(() => status(id).state === 'offline');
+    await power();
+    assert.equal(await until(() => state().power[id].outcome.replace('waiting', '')), 'unwatched');
+});

@@ -234,3 +234,33 @@ test('the merge gives the same list in any order, and merging again changes noth
         { ...SEEDED, numRuns: 500 },
     );
 });
+
+test("7: while the account can't be told, nothing is uploaded", async () => {
+    const { phone } = await sharing();
+    Object.assign(phone.replica, { values: {}, pushedKeys: [], token: null });
+    await phone.commands.syncNow();
+    assert.deepEqual([selectSyncStatus(phone.state()), phone.replica.pushedKeys], ['failing', []]);
+});
+
+test('an old backup that is imported on a new device undoes no edit or delete', async () => {
+    const { cloud, clock, devices } = await devicesOnICloud(0, 0);
+    const [phone, tablet] = devices;
+    const [edited, deleted] = [await phone.add(), await phone.add()];
+    const { file } = await phone.commands.exportMachines({ format: 'json' });
+    await phone.commands.saveMachine({ id: edited, changes: { name: 'Edited' } });
+    await phone.commands.deleteMachine({ id: deleted });
+    await clock.advance(DAY_MS);
+    assert.equal((await tablet.commands.importMachines({ source: file })).addedCount, 2);
+    await cloud.settle();
+    assert.deepEqual([phone.names(), tablet.names()], [['Edited'], ['Edited']]);
+});
+
+test('a move between two machines that were added at once rewrites only the one that moved', async () => {
+    const { cloud, phone, tablet, id, key } = await sharing();
+    await Promise.all([phone.add(), tablet.add()]);
+    await cloud.settle();
+    phone.replica.pushedKeys.length = 0;
+    await phone.commands.moveMachine({ id, beforeId: phone.machines()[2].id });
+    await cloud.settle();
+    assert.deepEqual([tablet.machines()[1].id, phone.replica.pushedKeys], [id, [key]]);
+});

@@ -165,3 +165,69 @@ test('no input crashes a reader', () => {
         },
     );
 });
+
+const [ONE, TWO] = ['02:00:00:00:00:01', '02:00:00:00:00:02'];
+const one = (name, host = '10.0.0.1') => `${name} 020000000001 ${host}`;
+const two = (name, host = '10.0.0.2') => `${name} 020000000002 ${host}`;
+
+for (const [what, text, ...expected] of [
+    [
+        "an access point's MAC",
+        JSON.stringify([{ ap_mac: TWO, mac: ONE, ip: '10.0.0.1', name: 'pc' }]),
+        one('pc'),
+    ],
+    [
+        "a switch's MAC and port, and a PC/Mac column",
+        `Name,PC/Mac,Switch MAC,WiFi MAC,MAC,IP,Port\npc,PC,${TWO},${TWO},${ONE},10.0.0.1,Gi1/0/3`,
+        one('pc'),
+    ],
+    ['names as keys', `pc: ${ONE}\nmac-mini: ${TWO}`, one('pc', ''), two('mac-mini', '')],
+    ['several computers on a line', `${ONE}=pc=10.0.0.1= ${TWO}=nas=10.0.0.2=`, one('pc'), two('nas')],
+    [
+        'notes of which one lacks an address',
+        `MAC: ${ONE}\n\nIP: 10.0.0.2\nMAC: ${TWO}`,
+        one('Computer 0001', ''),
+        two('10.0.0.2'),
+    ],
+    [
+        'an old and a new lease',
+        `lease 10.0.0.9 {\n hardware ethernet ${ONE};\n}\nlease 10.0.0.1 {\n hardware ethernet ${ONE};\n}`,
+        one('10.0.0.1'),
+    ],
+    ['an old and a new row', `name,mac,ip\nold,${ONE},10.0.0.9\npc,${ONE},10.0.0.1`, one('pc')],
+    [
+        'a password under any header',
+        `Mot de passe,MAC,IP,Salasana\nhunter2,${ONE},10.0.0.1,hunter2`,
+        one('10.0.0.1'),
+    ],
+    [
+        "nmap's XML",
+        `<nmaprun><host><address addr="10.0.0.1" addrtype="ipv4"/><address addr="${ONE}" addrtype="mac"/></host><host/></nmaprun>`,
+        one('10.0.0.1'),
+    ],
+    [
+        "ip's JSON",
+        JSON.stringify([
+            { address: ONE, broadcast: 'ff:ff:ff:ff:ff:ff', addr_info: [{ local: '10.0.0.1' }] },
+            { dst: '10.0.0.2', lladdr: TWO },
+        ]),
+        one('10.0.0.1'),
+        two('10.0.0.2'),
+    ],
+    [
+        "a router's settings",
+        `dhcp-host=${ONE},10.0.0.1,pc\nadd address=10.0.0.2 mac-address=${TWO} server=lan`,
+        one('pc'),
+        two('10.0.0.2'),
+    ],
+    [
+        'a state in a language that is not known',
+        `12 10.0.0.1 ${ONE} dynaaminen\n12 10.0.0.2 ${TWO} dynaaminen`,
+        one('10.0.0.1'),
+        two('10.0.0.2'),
+    ],
+    ['a Markdown table', `| Name | MAC | IP |\n|---|---|---|\n| pc | \`${ONE}\` | \`10.0.0.1\` |`, one('pc')],
+    ['very short UTF-8', `Küche ${ONE}`, one('Küche', '')],
+]) {
+    test(`the right machines are read from ${what}`, () => assert.deepEqual(read(text), expected));
+}

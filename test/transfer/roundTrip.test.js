@@ -61,7 +61,7 @@ for (const format of ['json', 'csv']) {
                     const contents = (device) =>
                         device
                             .machines()
-                            .map(({ id, createdAt, updatedAt, ...fields }) =>
+                            .map(({ id, createdAt, updatedAt, sortIndex, ...fields }) =>
                                 format === 'json' ? { id, ...fields } : fields,
                             );
                     assert.deepEqual(contents(to), contents(from));

@@ -10,6 +10,7 @@ const UNREACHABLE_CAUSES = {
 const PASSWORD_REASONS = {
     missing: () => 'This device has no password saved for this computer.',
     sudo: () => 'The key logged in, and sudo wants the password as well.',
+    sudoRefused: () => 'The key logged in, but sudo refused that password.',
     keyRefused: () => "The computer doesn't know this device's key.",
     hostChanged: (host) =>
         `Another device changed this computer's address to ${host}. Enter the password only if that is right.`,

@@ -12,7 +12,7 @@ const DISK_CAUSES = {
     EPERM: FORBIDDEN,
 };
 
-const diskCause = ({ errno, cause }) => DISK_CAUSES[errno] ?? `The system said: ${cause}`;
+const diskCause = ({ errno, cause }) => DISK_CAUSES[errno] ?? (cause ? `The system said: ${cause}` : '');
 const keptCopy = ({ keptAt }) =>
     keptAt.length > 0 ? ` The damaged data is kept at ${keptAt.join(' and ')}.` : '';
 
