@@ -14,10 +14,11 @@ const OS_WORDS = {
 
 const present = (text) => (text === undefined || NO_VALUE.test(text) ? undefined : text);
 const fitted = (text) => text && shorten(singleLine(text), MAX_NAME_LENGTH).trim();
-// Spreadsheets may write 9 as 9.0, and some tools write 0 for "the default".
+// Spreadsheets may write 9 as 9.0 and 47989 as 47,989, and some tools write 0 for "the default".
 const portOf = (text) =>
     present(text)
         ?.replace(/[.,]0{1,2}$/, '')
+        .replace(/^(\d\d?)[.,'\s](?!000)(\d{3})$/, '$1$2')
         .replace(/^0$/, '') || undefined;
 const flagOf = (text) =>
     present(text) ? /^(?:true|yes|y|on|1|x|wahr|ja|vrai|oui|verdadero|s[ií])$/i.test(text) : undefined;

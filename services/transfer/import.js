@@ -23,6 +23,14 @@ function textOf({ text, base64 }) {
     return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
 }
 
+/** Without what copying adds: other line endings, a terminal's colours, a code fence and comments at the top. */
+const unwrap = (text) =>
+    text
+        .replace(/\r\n?/g, '\n')
+        .replace(/^\ufeff|\p{Cc}\[[\d;]*m/gu, '')
+        .replace(/^```\w* *$/gm, '')
+        .replace(/^(?:\s*\/\/.*){1,50}/, (comments) => comments.replace(/.+/g, ''));
+
 /** Other tools repeat a MAC, as lease lists do, and the last row counts. In Rouse's own CSV each row is a machine. */
 function fromRows(rows) {
     const candidates = new Map();
@@ -75,9 +83,7 @@ function checked({ draft, fault, ...entry }) {
  * `reason` why it is unusable or checked `fields`, with any `id` and `sshPassword`.
  */
 export function readImport(source) {
-    const text = textOf(source)
-        .replace(/\r\n?/g, '\n')
-        .replace(/^\ufeff/, '');
+    const text = unwrap(textOf(source));
     if (text.includes('\0')) throw new Problem('importNotText');
 
     const ids = new Set();

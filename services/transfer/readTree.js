@@ -52,16 +52,27 @@ export function readTree(tree) {
         return { values, strayMacs: strayMacs.filter(({ mac }) => isUsableMac(findMacs(mac)[0].mac)) };
     }
 
-    function visit(node, key, inherited, depth) {
+    function visit(node, key, inherited, depth, isComputer = false) {
         if (!isBranch(node) || visited.has(node)) return;
         if (depth > MAX_IMPORT_DEPTH) throw new Problem('importTooDeep');
         visited.add(node);
-        if (Array.isArray(node)) return node.forEach((item) => visit(item, '', inherited, depth + 1));
+        if (Array.isArray(node)) {
+            // Beside computers, an entry that lacks its MAC is one too, and the user is told about it.
+            const isOfComputers = node
+                .slice(0, MOST_PARTS)
+                .some(
+                    (item) =>
+                        isBranch(item) &&
+                        !visited.has(item) &&
+                        Object.keys(item).some((label) => cachedFieldOf(label) === 'mac'),
+                );
+            return node.forEach((item) => visit(item, '', inherited, depth + 1, isOfComputers));
+        }
 
         const { values, strayMacs } = valuesOf(node);
         const add = (own) =>
             addRow(rows, { place: `Entry ${rows.length + 1}`, values: { ...inherited, ...own } });
-        if ('mac' in values) add({ key, ...values });
+        if ('mac' in values || (isComputer && strayMacs.length === 0 && values.name)) add({ key, ...values });
         else if (isSeparatedMac(key)) add({ ...values, mac: key });
         else if (strayMacs.length === 1) add({ key: strayMacs[0].name, ...values, mac: strayMacs[0].mac });
         else strayMacs.forEach(add);

@@ -5,7 +5,7 @@ import { foldText } from '../../utils/text.js';
  * `macAddress`, `MAC-Adresse` and `mac_address` all hold the word "mac". The first match wins.
  */
 const SYNONYMS = [
-    ['sshPassword', /^ssh pass(?:word|wd|wort)?$/],
+    ['sshPassword', /^ssh ?pass(?:word|wd|wort)?$/],
     ['secureOn', /^secure ?on$/],
     // Secrets, anything that would run, and values that look like a computer's MAC or address and are not.
     [
@@ -24,9 +24,9 @@ const SYNONYMS = [
     ['wolPort', /^(?:wol|wake on lan|wake|udp|broadcast) ?port$/],
     ['broadcastAddr', /^(?:wol )?(?:broadcast|bcast)(?: ?ip)?(?: ?ad+r\w*)?$/],
     ['netmask', /^(?:net|sub ?net|subnetz)? ?maske?$/],
-    ['sshUser', /^ssh (?:user(?: ?name)?|login|benutzer)$/],
+    ['sshUser', /^ssh ?(?:user(?: ?name)?|login|benutzer)$/],
     ['sshPort', /^ssh ?port$/],
-    ['sshHost', /^ssh (?:ad+r\w*|host|ip)$/],
+    ['sshHost', /^ssh ?(?:ad+r\w*|host|ip)$/],
     ['probePort', /^(?:probe|status|check|ping) ?port$/],
     ['probeMode', /^probe ?mode$/],
     ['probeEnabled', /^probe ?enabled$/],

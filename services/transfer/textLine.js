@@ -20,7 +20,7 @@ const NOT_A_NAME = /^(?:mac|ip)(?:\W*ad+r\w*)?$|^[(\\]/i;
 
 // What tools print around a name: states, flags and interfaces.
 const NOISE =
-    /(?:^|\s)(?:(?:dev|on) \S+|\[.*?\]|\S*::\S*|(?:\w+:){3,}\w+|\d{9,}|0|(?:eth|en[ops]?|wl[a-z]*|(?:vm|vir)?br|bond|vlan)\d\w*|br-lan|lladdr|ether|at|ifscope|permanent|reachable|stale|delay|probe|0x\w+|d[yi]n[aá]m\p{L}*|stati(?:c|sch|que)|estático|[动静]态|[動静]的|(?:динам|стат)ический|[*?-]|C|CM)(?=\s|$)/giu;
+    /(?:^|\s)(?:(?:dev|on) \S+|\[.*?\]|\S*::\S*|(?:\w+:){3,}\w+|\d{9,}|0|(?:eth|en[ops]?|wl[a-z]*|(?:vm|vir)?br|bond|vlan)\d\w*|br-lan|lladdr|ether|icmp|at|ifscope|permanent|reachable|stale|delay|probe|0x\w+|d[yi]n[aá]m\p{L}*|stati(?:c|sch|que)|estático|[动静]态|[動静]的|(?:динам|стат)ический|[*?-]|C|CM)(?=\s|$)/giu;
 
 /** Twelve bare digits may be a byte count, or the end of a name such as br-3f2a9c1d4e5b. */
 const isOtherNumber = (spelling, label) =>

@@ -41,6 +41,9 @@ const SAVED_AS = {
     'big-endian UTF-16': (text) => iconv.encode(text, 'utf-16be', { addBOM: true }),
     'Windows-1252': (text) => iconv.encode(text, 'windows-1252'),
     CRLF: (text) => text.replaceAll('\n', '\r\n'),
+    'in a code fence': (text) => `\`\`\`text\n${text}\`\`\`\n`,
+    'under a comment': (text) => `// copied today\n${text}`,
+    'in colour': (text) => text.replace('10.1.2.11', '\u001b[35m$&\u001b[0m'),
     'empty rows': (text) => `\n${text.replaceAll('\n', '\n\n')}`,
 };
 
@@ -227,6 +230,13 @@ for (const [what, text, ...expected] of [
         two('10.0.0.2'),
     ],
     ['a Markdown table', `| Name | MAC | IP |\n|---|---|---|\n| pc | \`${ONE}\` | \`10.0.0.1\` |`, one('pc')],
+    [
+        'a list in which one has no MAC',
+        `- name: pc\n  mac: ${ONE}\n- name: nas`,
+        one('pc', ''),
+        'Entry 2: It has no MAC address.',
+    ],
+    ['a port with a thousands separator', `name;mac;SSHPORT\npc;${ONE};2.222`, one('pc', '')],
     ['very short UTF-8', `Küche ${ONE}`, one('Küche', '')],
 ]) {
     test(`the right machines are read from ${what}`, () => assert.deepEqual(read(text), expected));
