@@ -8,7 +8,7 @@ async function account() {
     // Not the same as being signed out, so the engine must try again.
     if (status === 'unknown') throw new Error("iCloud didn't say whether an account is signed in.");
     const signedIn = status === 'signedIn';
-    // CloudKit may need the internet to name the account, and sync shouldn't stop for that.
+    // CloudKit may need the internet to name the account. The engine decides what to do without it.
     return { signedIn, token: signedIn ? await ICloudKeyValues.accountToken().catch(() => null) : null };
 }
 

@@ -76,7 +76,7 @@ export function createCore(platform) {
     );
 
     context.net = createNet(platform, () => selectNetwork(store.getState()).local);
-    context.limiter = createLimiter(platform.tcp.socketLimit);
+    context.limiter = createLimiter(platform.tcp.socketLimit, platform.clock);
     context.ledger = createLedger(context);
     context.secrets = createSecrets(context);
     context.network = createNetwork(context);

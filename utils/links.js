@@ -5,9 +5,7 @@ const SCHEME = 'rouse://';
 const SYNC_LINK = /rouse:\/\/\/?sync\/?\?(\S+)/i;
 const SYNC_LINK_VERSION = 1;
 
-export const wakePath = (id) => `/wake/${id}`;
-
-export const wakeLink = (id) => SCHEME + wakePath(id).slice(1);
+export const wakeLink = (id) => `${SCHEME}wake/${id}`;
 
 export const syncLinkOf = ({ v, at, key }) => `${SCHEME}sync?v=${v}&at=${at}&key=${key}`;
 

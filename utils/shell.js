@@ -1,5 +1,5 @@
 /** One word of a command line that sh, fish and csh all read as this exact text. It can't hold a newline. */
-export const shellWord = (text) =>
+const shellWord = (text) =>
     /^[\w./:@=+-]+$/.test(text) ? text : `'${text.replace(/['\\!]/g, (character) => `'\\${character}'`)}'`;
 
 export const shellCommand = (...words) => words.map((word) => shellWord(String(word))).join(' ');

@@ -1,4 +1,5 @@
 import { selectStatusLine } from '../../services/status/line.js';
+import { whyNeverProbed } from '../../services/status/selectors.js';
 import { selectStatus } from '../../services/status/slice.js';
 import { EXIT, Failure, sentenceFor } from './Failure.js';
 import { printStatuses, untilEach } from './status.js';
@@ -21,6 +22,18 @@ function showProgress(describe) {
         clearInterval(timer);
         draw('');
     };
+}
+
+/** Refuses a wait that could never end, before anything is sent. */
+export async function prepareToWait(core, machines, { wait }) {
+    for (const machine of machines) {
+        const refuse = (reason) =>
+            new Failure(`Can't wait for ${machine.name}: ${reason}. Nothing was sent.`, EXIT.misuse);
+        if (whyNeverProbed(machine))
+            throw refuse(machine.host ? 'its probing is off' : 'Rouse has no address for it');
+        if (wait === 'stream' && !machine.streamCheck) throw refuse('its streaming check is off');
+    }
+    await core.setForeground(true);
 }
 
 export async function waitFor(core, machines, options) {

@@ -1,17 +1,8 @@
 import { meaningsOf } from '../../services/machines/match.js';
 import { selectMachines } from '../../services/machines/slice.js';
-import { whyNeverProbed } from '../../services/status/selectors.js';
 import { findMacs, formatMac } from '../../utils/mac.js';
-import { EXIT, Failure, sentenceFor, succeeded } from './Failure.js';
+import { Failure, sentenceFor, succeeded } from './Failure.js';
 import { machinesNamed } from './subject.js';
-
-function checkCanWait(machine, wait) {
-    const refuse = (reason) =>
-        new Failure(`Can't wait for ${machine.name}: ${reason}. Nothing was sent.`, EXIT.misuse);
-    if (wait && whyNeverProbed(machine))
-        throw refuse(machine.host ? 'its probing is off' : 'Rouse has no address for it');
-    if (wait === 'stream' && !machine.streamCheck) throw refuse('its streaming check is off');
-}
 
 async function send(core, machines) {
     if (machines[0].id)
@@ -24,16 +15,15 @@ export async function run(core, subject, options) {
     const mac = findMacs(subject)[0]?.mac;
     const isUnlisted = mac && meaningsOf(selectMachines(core.store.getState()), subject).length === 0;
     const machines = isUnlisted ? [{ name: formatMac(mac), mac }] : machinesNamed(core, subject);
-    machines.forEach((machine) => checkCanWait(machine, options.wait));
-
-    if (options.wait) await core.setForeground(true);
+    const waiting = options.wait && (await import('./wait.js'));
+    if (waiting) await waiting.prepareToWait(core, machines, options);
     const failures = await send(core, machines);
     const problemFor = ({ id }) => failures.find((failure) => failure.id === id)?.problem;
     const sent = machines.filter((machine) => !problemFor(machine));
     for (const machine of machines.filter(problemFor))
         console.error(`${machine.name}: ${await sentenceFor(problemFor(machine))}`);
 
-    if (options.wait && sent.length > 0) await (await import('./wait.js')).waitFor(core, sent, options);
+    if (waiting && sent.length > 0) await waiting.waitFor(core, sent, options);
     else if (options.json)
         console.log(
             JSON.stringify(

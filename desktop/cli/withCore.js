@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import { waitForState } from '../../utils/observe.js';
 import { dataFolder, findHolder, whileHolderIsFixed } from '../dataFolder.js';
 import { createFileStorage } from '../platform/fileStorage.js';
@@ -27,10 +28,9 @@ function borrowedStorage(folder) {
 }
 
 async function connectTo({ port, secret }) {
-    const [{ WebSocket }, { createRemoteCore }] = await Promise.all([
-        import('ws'),
-        import('../remoteCore.js'),
-    ]);
+    // `import` takes three times as long over this package's CommonJS files.
+    const WebSocket = createRequire(import.meta.url)('ws');
+    const { createRemoteCore } = await import('../remoteCore.js');
     const host = `127.0.0.1:${port}`;
     return createRemoteCore(
         new WebSocket(`ws://${host}/core?secret=${secret}`, { origin: `http://${host}` }),

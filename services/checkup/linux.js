@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { hexDigitsOf } from '../../utils/mac.js';
-import { shellCommand } from '../../utils/shell.js';
-import { asRoot, askSudo, survey } from './posix.js';
+import { asRoot, askAsRoot, survey } from './posix.js';
 
 const EACH_DEVICE = 'for d in /sys/class/net/*/device; do d=${d%/device}';
 
@@ -94,15 +93,14 @@ export async function readAdapters({ run }) {
 
 export async function readSettings(login, seen, wired) {
     const { isRoot, ethtool } = seen;
-    const shutdown = await askSudo(login, seen);
+    const { shutdown, result } = await askAsRoot(
+        login,
+        seen,
+        wired && ethtool ? [ethtool, wired.name] : undefined,
+    );
     if (!wired) return { shutdown };
 
-    let modes = { missingTool: 'ethtool' };
-    if (ethtool && isRoot) modes = readEthtool(await login.run(shellCommand(ethtool, wired.name)));
-    // sudo is asked a second time only when it took the password the first time.
-    else if (ethtool && shutdown !== 'allowed') modes = {};
-    else if (ethtool) modes = readEthtool(await login.runWithPassword(asRoot(false, ethtool, wired.name)));
-
+    const modes = ethtool ? result && readEthtool(result) : { missingTool: 'ethtool' };
     const { profile, magicLasts } = readLasting(seen, wired.name);
     const fixes = {
         enabled: ethtool && asRoot(isRoot, ethtool, '-s', wired.name, 'wol', 'g'),

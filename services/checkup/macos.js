@@ -1,5 +1,5 @@
 import { hexDigitsOf } from '../../utils/mac.js';
-import { asRoot, askSudo, survey } from './posix.js';
+import { asRoot, askAsRoot, survey } from './posix.js';
 
 const SURVEY = {
     interfaces: 'ifconfig -v',
@@ -45,5 +45,6 @@ export async function readAdapters({ run }) {
 
 export async function readSettings(login, seen) {
     const fixes = { enabled: asRoot(seen.isRoot, 'pmset', '-a', 'womp', 1) };
-    return { ...readPowerSettings(seen), shutdown: await askSudo(login, seen), fixes };
+    const { shutdown } = await askAsRoot(login, seen);
+    return { ...readPowerSettings(seen), shutdown, fixes };
 }

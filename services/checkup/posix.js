@@ -19,16 +19,31 @@ export async function survey(run, commands) {
 
 export const asRoot = (isRoot, ...words) => `${isRoot ? '' : 'sudo -S '}${shellCommand(...words)}`;
 
-/** Asks sudo, without running it, about the program. Gives 'allowed', 'unknown' or a failure's code. */
-export async function askSudo({ runWithPassword, hasPassword }, { isRoot, powerProgram }) {
-    if (!powerProgram) return 'commandNotFound';
-    if (isRoot) return 'allowed';
-    const words = powerProgram.endsWith('shutdown') ? [powerProgram, '-h', 'now'] : [powerProgram];
-    const result = await runWithPassword(asRoot(false, '-l', ...words));
+function verdictOf(result, hasPassword) {
     if (result.status === 0) return 'allowed';
     const { code, details } = failureOf(result);
     if (code === 'sudoPassword' && !hasPassword) return 'needsPassword';
     // `sudo -l` says nothing at all about a command that isn't allowed.
     if (code === 'commandFailed') return details.output === '' ? 'sudoDenied' : 'unknown';
     return code === 'commandCutOff' ? 'unknown' : code;
+}
+
+/**
+ * Asks sudo whether it would run the shutdown, and if so runs the words of `reading` as root. In one shell the
+ * password is checked only once. Gives `shutdown` ('allowed', 'unknown' or a failure's code) and the `result`.
+ */
+export async function askAsRoot({ run, runWithPassword, hasPassword }, { isRoot, powerProgram }, reading) {
+    if (!powerProgram) return { shutdown: 'commandNotFound' };
+    if (isRoot) return { shutdown: 'allowed', result: reading && (await run(shellCommand(...reading))) };
+
+    const question = asRoot(
+        false,
+        '-l',
+        powerProgram,
+        ...(powerProgram.endsWith('shutdown') ? ['-h', 'now'] : []),
+    );
+    const result = await runWithPassword(
+        reading ? posixScript(`${question} || exit`, asRoot(false, ...reading), 'exit 0') : question,
+    );
+    return { shutdown: verdictOf(result, hasPassword), result };
 }

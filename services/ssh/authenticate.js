@@ -1,21 +1,8 @@
 import { Buffer } from 'buffer';
-import {
-    AuthenticationFailureMessage,
-    AuthenticationInfoResponseMessage,
-    SshAuthenticationType,
-    SshClientSession,
-} from '@microsoft/dev-tunnels-ssh';
+import { AuthenticationInfoResponseMessage, SshAuthenticationType } from '@microsoft/dev-tunnels-ssh';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { Problem } from '../../utils/Problem.js';
 import { IdentityAlgorithm } from './algorithms.js';
-
-/** A session that keeps the login methods that the server last offered. */
-export class LoginSession extends SshClientSession {
-    handleMessage(message, cancellation) {
-        if (message instanceof AuthenticationFailureMessage) this.offeredMethods = message.methodNames;
-        return super.handleMessage(message, cancellation);
-    }
-}
 
 /** The key that the server has proved to hold, as `{type, fingerprint}`. Nothing has been sent to it yet. */
 export async function readHostKey(session) {

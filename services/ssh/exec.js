@@ -1,9 +1,10 @@
 import { SshDisconnectReason } from '@microsoft/dev-tunnels-ssh';
 import { Problem, causeOf } from '../../utils/Problem.js';
 import { failWith, throwIfCancelled, withDeadline } from '../../utils/waiting.js';
+import { LoginSession } from './LoginSession.js';
 import { PlatformStream } from './PlatformStream.js';
 import { sessionConfiguration } from './algorithms.js';
-import { LoginSession, logIn, readHostKey } from './authenticate.js';
+import { logIn, readHostKey } from './authenticate.js';
 import { runCommand } from './runCommand.js';
 
 const DEADLINE_MS = { connect: 5000, greeting: 8000, login: 20_000, command: 30_000 };

@@ -2,6 +2,7 @@ import { Buffer } from 'buffer';
 import { CommandRequestMessage, SessionRequestMessage } from '@microsoft/dev-tunnels-ssh';
 import { Problem } from '../../utils/Problem.js';
 import { sleep, withDeadline } from '../../utils/waiting.js';
+import { KEEPALIVE } from './LoginSession.js';
 
 const MAX_OUTPUT_BYTES = 256 * 1024;
 const KEEPALIVE_GAP_MS = 500;
@@ -24,9 +25,7 @@ function outputOf(channel) {
 async function untilSilent(session, clock, signal) {
     for (let isAlive = true; isAlive;) {
         await sleep(clock, KEEPALIVE_GAP_MS, signal);
-        const reply = session
-            .request(new SessionRequestMessage('keepalive@openssh.com', true))
-            .then(() => true);
+        const reply = session.request(new SessionRequestMessage(KEEPALIVE, true)).then(() => true);
         isAlive = await withDeadline(reply, { clock, ms: KEEPALIVE_DEADLINE_MS, signal });
     }
 }
