@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { layout } from '../../constants/theme.js';
 import { expect } from '../screens/fixtures.js';
 

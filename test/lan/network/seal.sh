@@ -4,7 +4,7 @@ set -eu
 
 if [ "${1-}" != --sealed ]; then
     [ "$(uname -s) $(id -u)" = "Linux 0" ] || { echo "This needs Linux, and root." >&2; exit 1; }
-    node --input-type=module -e "await (await import('./desktop/bundle.js')).ensureBundle()"
+    node test/support/buildScreens.js
     exec unshare --net --mount --pid --uts --fork --mount-proc --kill-child sh "$0" --sealed "$@"
 fi
 shift
