@@ -1,10 +1,14 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, statSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import os from 'node:os';
 import path from 'node:path';
 import { PROJECT_ROOT, startExpo } from './expo.js';
 
 const BUNDLES = path.join(PROJECT_ROOT, 'dist', 'desktop');
+
+// Metro's own choice leaves one of two cores idle.
+const MOST_WORKERS = 6;
 
 const SOURCES = [
     ...[
@@ -46,7 +50,15 @@ export async function ensureBundle(onBuild = () => {}) {
     onBuild();
     // Renamed when whole, so that an interrupted build is never served.
     const draft = `${folder}-${process.pid}`;
-    await startExpo(['export', '--platform', 'web', '--output-dir', draft]).finished;
+    await startExpo([
+        'export',
+        '--platform',
+        'web',
+        '--output-dir',
+        draft,
+        '--max-workers',
+        Math.min(os.availableParallelism(), MOST_WORKERS),
+    ]).finished;
     await (existsSync(folder) ? rm(draft, { recursive: true }) : rename(draft, folder));
     const outdated = readdirSync(BUNDLES).filter((name) => !name.startsWith(digest));
     await Promise.all(outdated.map((name) => rm(path.join(BUNDLES, name), { recursive: true, force: true })));

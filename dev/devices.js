@@ -59,7 +59,7 @@ export async function createDevices(dataFolder, practice) {
     function deviceFor({ device = '', icloud = '' }) {
         const [name, accountName] = [device, icloud].map(asFileName);
         const next = Promise.resolve(devices.get(name)).then(async (running) => {
-            if (running?.accountName === accountName) return running;
+            if (running && (icloud === '' || running.accountName === accountName)) return running;
             running?.bridge.close();
             await running?.core.stop();
             return start(name, accountName);

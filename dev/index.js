@@ -7,7 +7,7 @@ import WatchList from '../features/watch/WatchList.jsx';
 if (location.pathname === '/watch') {
     mountApp(connectPage({ watch: true }), WatchList);
 } else {
-    // An address that names a device also says which account it has, if only by naming none.
+    // The account that this tab last named belongs to the device that it last named.
     if (new URLSearchParams(location.search).has('device')) sessionStorage.clear();
     const [device, icloud] = ['device', 'icloud'].map((name) => takeParameter(name, sessionStorage));
     mountApp(connectPage({ device, icloud }), AppRouter);

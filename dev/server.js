@@ -30,7 +30,6 @@ async function startMetro() {
     const { child, finished } = startExpo(['start', '--localhost', '--port', spare.port], {
         env: { CI: undefined },
     });
-    child.stderr.pipe(process.stderr);
     finished.catch((error) => fail(error.message));
     process.on('exit', () => child.kill());
 
@@ -42,6 +41,8 @@ async function startMetro() {
         ))
     )
         await sleep(250);
+    // Not before, where Expo warns of what only a phone build needs.
+    child.stderr.pipe(process.stderr);
     return address;
 }
 

@@ -39,7 +39,6 @@ function MachineRow({ machine, isSelected }) {
                     <View style={styles.words}>
                         <AppText variant="strong">{name}</AppText>
                         <StatusLine state={state} text={line} />
-                        {streamReady && <StreamingBadge />}
                     </View>
                 </Touchable>
                 <Button
@@ -52,6 +51,11 @@ function MachineRow({ machine, isSelected }) {
                     style={styles.wake}
                 />
             </View>
+            {streamReady && (
+                <View style={styles.badge}>
+                    <StreamingBadge />
+                </View>
+            )}
             {state === 'waking' && <WakeProgress id={id} />}
             {wakeFailure === 'neverWoke' && (
                 <Touchable
@@ -78,6 +82,8 @@ const styles = StyleSheet.create({
     top: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, borderRadius: radii.input },
     words: { flex: 1, gap: 3 },
+    // In line with the name, and free to run under the button on a narrow screen.
+    badge: { marginLeft: 58, marginTop: -6, pointerEvents: 'none' },
     wake: { paddingHorizontal: 16 },
     failure: {
         flexDirection: 'row',

@@ -46,8 +46,9 @@ export default function ImportScreen() {
         if (result.ok) go.toList();
     }
 
+    // The key takes each result back to the top, where it is shown.
     return (
-        <Screen title="Import">
+        <Screen key={entries ? 'preview' : problem?.code} title="Import">
             {entries ? (
                 <ImportPreview entries={entries} onAccept={accept} onCancel={() => setPreview({})} />
             ) : (

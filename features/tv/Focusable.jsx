@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     focused: {
         borderColor: colors.text,
         backgroundColor: colors.raised,
-        boxShadow: `0 0 56px ${tint(colors.accent, 0.9)}`,
+        boxShadow: `0 0 32px ${tint(colors.accent, 0.9)}`,
     },
     lifted: { transform: [{ scale: 1.05 }] },
 });
