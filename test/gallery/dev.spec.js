@@ -28,7 +28,7 @@ test('`npm run dev` shows the whole cycle, and each device has its own keychain 
 }) => {
     const { button, dialogButton, dialog, row, text } = await open(context, '/');
     await button('Wake Gaming PC').click();
-    await expect(row('Gaming PC')).toContainText('Streaming ready');
+    await expect(row('Gaming PC')).toHaveAccessibleName(/Streaming ready/);
     await row('Gaming PC').click();
     await button('Shut down').click();
     await dialogButton('Shut down').click();

@@ -93,7 +93,7 @@ test('a found computer is added with no typing, and is then marked', async ({ la
     await expect(text('A1:B2:C3:D4:E5:F6')).toBeVisible();
     await button(/^Add PC at 192\.0\.2\.40/).click();
     await button('Save').click();
-    await expect(row('PC at 192.0.2.40')).toContainText('Streaming ready');
+    await expect(row('PC at 192.0.2.40')).toHaveAccessibleName(/Streaming ready/);
     expect(device.machines()[0].mac).toBe('A1B2C3D4E5F6');
     await button('Add computer').click();
     await button('Find computers').click();

@@ -56,6 +56,7 @@ test('a machine that is ready offers the streaming apps that are installed', asy
         streamingApps,
     });
     await expect(row('Server')).toContainText('Streaming ready');
+    await expect(row('Server')).toBeFocused();
     await page.keyboard.press('Enter');
     await expect(button('Open Moonlight')).toBeFocused();
     await page.keyboard.press('Enter');
