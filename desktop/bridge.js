@@ -3,6 +3,8 @@ import { WebSocketServer } from 'ws';
 import { MAX_IMPORT_BYTES } from '../constants/transfer.js';
 import { HEARTBEAT_MS } from './remoteCore.js';
 
+const BATCH_MS = 50;
+
 /** What a window starts with the first command must end with the second when that window goes. */
 const ENDED_BY = { showSyncCode: 'hideSyncCode', findComputers: 'cancelFind' };
 
@@ -12,6 +14,7 @@ export function createBridge(core) {
     const visible = new Set();
     const lastCallers = new Map();
     let sentState = core.store.getState();
+    let sentAt = 0;
     let scheduled = null;
 
     const broadcast = (message) => {
@@ -20,12 +23,14 @@ export function createBridge(core) {
     };
 
     function sendChanges() {
-        clearImmediate(scheduled);
+        clearTimeout(scheduled);
         scheduled = null;
         const state = core.store.getState();
         const patch = server.clients.size > 0 ? jsonPatch.compare(sentState, state) : [];
         sentState = state;
-        if (patch.length > 0) broadcast({ patch });
+        if (patch.length === 0) return;
+        sentAt = performance.now();
+        broadcast({ patch });
     }
 
     function setVisible(socket, isVisible) {
@@ -61,7 +66,10 @@ export function createBridge(core) {
         });
     }
 
-    const unsubscribe = core.store.subscribe(() => (scheduled ??= setImmediate(sendChanges)));
+    // A lone change goes at once. A stream of them goes in batches, which leaves a window time to draw.
+    const unsubscribe = core.store.subscribe(() => {
+        scheduled ??= setTimeout(sendChanges, Math.max(sentAt + BATCH_MS - performance.now(), 0));
+    });
     const heartbeat = setInterval(broadcast, HEARTBEAT_MS, {});
 
     return {

@@ -62,7 +62,9 @@ export function createStatus({ platform: { clock }, store, events, net, limiter,
 
     function aim(machine) {
         if (!watchers.has(machine.id)) watchers.set(machine.id, watcherFor(machine.id));
-        watchers.get(machine.id).aim(select(selectWhyUnprobed, machine) ? null : machine);
+        const watcher = watchers.get(machine.id);
+        watcher.aim(select(selectWhyUnprobed, machine) ? null : machine);
+        return watcher;
     }
 
     const stopAll = () => watchers.forEach((watcher) => watcher.aim(null));
@@ -78,7 +80,9 @@ export function createStatus({ platform: { clock }, store, events, net, limiter,
         select(selectMachines).forEach(aim);
     }
 
-    observe(store, selectMachines, followList);
+    events.on('loaded', followList);
+    // Only once a change has landed, so that its write doesn't queue behind the new machines' first probes.
+    events.on('committed', followList);
     observe(store, selectNetwork, (next, previous) => {
         // What was seen from one network says nothing on the next.
         if (next.local !== previous.local) stopAll();
@@ -101,7 +105,7 @@ export function createStatus({ platform: { clock }, store, events, net, limiter,
     function expectBoot(id, options) {
         const machine = select(selectMachine, id);
         setSleptAt(id, null);
-        if (machine && !whyNeverProbed(machine)) watchers.get(id).expectBoot(options);
+        if (machine && !whyNeverProbed(machine)) aim(machine).expectBoot(options);
         statuses.flushNow();
     }
 
