@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { Duplex } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { PASSWORD } from '../../support/loopback.js';
 import { macNumber } from '../../support/machines.js';
@@ -17,7 +18,20 @@ export const HOME_SEGMENT = { eth0: '192.168.77.2/24' };
 
 let cableCount = 0;
 
-async function startHost({ number, ...description }) {
+/** Just after other namespaces have ended, the kernel has been seen to refuse a free name as taken. */
+async function plugIn(segment, adapter, pid, triesLeft = 5) {
+    cableCount += 1;
+    try {
+        sh(`ip link add cable${cableCount} master ${segment} up type veth peer name ${adapter} netns ${pid}`);
+    } catch (error) {
+        if (triesLeft === 0) throw error;
+        sh(`nsenter --net=/proc/${pid}/ns/net ip link delete ${adapter} 2>/dev/null || true`);
+        await sleep(1000);
+        await plugIn(segment, adapter, pid, triesLeft - 1);
+    }
+}
+
+async function startHost({ number, ...description }, stops) {
     const ssh = description.ssh && { user: 'owner', password: PASSWORD, ...description.ssh };
     const usual = {
         name: `host${number}`,
@@ -33,6 +47,7 @@ async function startHost({ number, ...description }) {
     });
     const events = [];
     const ended = once(child, 'close');
+    stops.push(() => child.kill('SIGKILL') && ended);
     child.on('message', (message) =>
         message.id ? child.emit(message.id, message.reply) : events.push(message),
     );
@@ -46,12 +61,7 @@ async function startHost({ number, ...description }) {
     };
 
     await once(child, 'message');
-    spec.legs.forEach(([segment], index) => {
-        cableCount += 1;
-        sh(
-            `ip link add cable${cableCount} master ${segment} up type veth peer name eth${index} netns ${child.pid}`,
-        );
-    });
+    for (const [index, [segment]] of spec.legs.entries()) await plugIn(segment, `eth${index}`, child.pid);
     await ask('start')();
 
     const prefix = ['nsenter', `--net=/proc/${child.pid}/ns/net`];
@@ -73,7 +83,6 @@ async function startHost({ number, ...description }) {
             const pipe = spawn(prefix[0], [prefix[1], process.execPath, '-e', PIPE_TO_PORT, port]);
             return Duplex.from({ readable: pipe.stdout, writable: pipe.stdin });
         },
-        stop: () => child.kill('SIGKILL') && ended,
     };
 }
 
@@ -85,12 +94,12 @@ async function startHost({ number, ...description }) {
 export async function buildLan(t, descriptions, { segments = HOME_SEGMENT, setup = ':', env } = {}) {
     const stops = [];
     t.after(async () => {
-        await Promise.all(stops.map((stop) => stop()));
-        sh(
-            Object.keys(segments)
-                .map((name) => `ip link delete ${name}`)
-                .join('\n'),
+        // Before the hosts end, since the kernel would otherwise remove their cables in its own time.
+        const links = JSON.parse(sh('ip -d -j link')).filter(({ linkinfo }) =>
+            ['veth', 'bridge'].includes(linkinfo?.info_kind),
         );
+        sh(links.map(({ ifname }) => `ip link delete ${ifname}`).join('\n'));
+        await Promise.all(stops.map((stop) => stop()));
     });
     const keep = (started) => stops.push(started.stop) && started;
 
@@ -99,7 +108,7 @@ export async function buildLan(t, descriptions, { segments = HOME_SEGMENT, setup
         if (cidr) sh(`ip address add ${cidr} brd + dev ${name}`);
     });
     sh(setup);
-    const hosts = await Promise.all(descriptions.map((description) => startHost(description).then(keep)));
+    const hosts = await Promise.all(descriptions.map((description) => startHost(description, stops)));
     const startApp = (options) => startDesktop({ env, ...options }).then(keep);
     return { hosts, host: hosts[0], app: await startApp(), startApp };
 }
