@@ -7,7 +7,7 @@ import { selectNetwork } from '../network/slice.js';
 import { selectSettings } from '../settings/slice.js';
 import { selectIsAwayFrom, selectWhyUnprobed, whyNeverProbed } from './selectors.js';
 import { probesNoted, statusesPut, statusesRemoved } from './slice.js';
-import { createSshPace } from './sshPace.js';
+import { createSshPace, sshTarget } from './sshPace.js';
 import { createWatcher } from './watcher.js';
 
 const BOOKKEEPING_DELAY_MS = 250;
@@ -127,8 +127,8 @@ export function createStatus({ platform: { clock }, store, events, net, limiter,
 
     /** A login counts against the same limits as a probe of that port. */
     function sshConnected({ host, sshPort }) {
-        sshPace.started(`${host}:${sshPort}`);
-        sshPace.ended(`${host}:${sshPort}`, { outcome: 'open', address: host });
+        sshPace.started(sshTarget(host, sshPort));
+        sshPace.ended(sshTarget(host, sshPort), { outcome: 'open', address: host });
     }
 
     return {

@@ -1,6 +1,7 @@
 import { AUTO_PROBE_PORTS, PORTS } from '../../constants/machine.js';
 import { FAST_PACE_MS } from '../../constants/timing.js';
 import { sleep, throwIfCancelled, withDeadline } from '../../utils/waiting.js';
+import { sshTarget } from './sshPace.js';
 
 // How long the remembered port has the round to itself before the others join it.
 const HEAD_START_MS = 200;
@@ -23,7 +24,7 @@ export function createProber(
     const queued = new Set();
 
     const isSsh = (port) => port === PORTS.ssh || port === machine.sshPort;
-    const targetOf = (port) => `${machine.host}:${port}`;
+    const targetOf = (port) => sshTarget(machine.host, port);
     const did = (outcome) => (port) => latest.get(port)?.outcome === outcome;
     const plainPorts = statusPorts.filter((port) => !isSsh(port));
 

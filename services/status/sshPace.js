@@ -4,8 +4,10 @@ const WHILE_SILENT_MS = 1000;
 const AFTER_REPLY_MS = 10_000;
 const FIREWALL_WINDOW_MS = 30_000;
 
+export const sshTarget = (host, port) => `${host}:${port}`;
+
 /**
- * Rations connections to SSH ports, by 'host:port'. OpenSSH locks out an address that often connects
+ * Rations connections to SSH ports, by `sshTarget`. OpenSSH locks out an address that often connects
  * without logging in, and `ufw limit` rejects the sixth attempt in 30 s.
  */
 export function createSshPace(clock) {

@@ -3,6 +3,7 @@ import dgram from 'node:dgram';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import net from 'node:net';
+import { formatMac } from '../../../utils/mac.js';
 import { installSsh, isolateSystem } from './hostSystem.js';
 import { sh } from './shell.js';
 
@@ -53,7 +54,7 @@ async function startSsh() {
 
 async function start() {
     isolateSystem(spec);
-    sh(`ip link set lo up; ip link set eth0 address ${spec.mac.match(/../g).join(':')}`);
+    sh(`ip link set lo up; ip link set eth0 address ${formatMac(spec.mac)}`);
     spec.legs.forEach(([, cidr], index) =>
         sh(`ip address add ${cidr} brd + dev eth${index}; ip link set eth${index} up`),
     );
